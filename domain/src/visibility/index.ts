@@ -1,1 +1,2 @@
-export {};
+export * from './storedSale';
+export * from './viewSale';

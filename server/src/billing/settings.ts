@@ -1,0 +1,2 @@
+/** Merged into the server's settings. */
+export const billingSettings = {};
