@@ -1,0 +1,35 @@
+import { DATA_ZOOM, decodeTile, type Feature, type TileId } from '../../../streets/features';
+import { paintTile } from './paint';
+import { planScenery, type Scenery } from './scenery';
+
+interface Land {
+  features: Feature[];
+  scenery?: Scenery;
+}
+
+const lands = new Map<string, Promise<Land>>();
+
+const fetchLand = async (url: string): Promise<Land> => ({
+  features: decodeTile(new Uint8Array(await (await fetch(url)).arrayBuffer())),
+});
+
+const paint = async (tile: TileId): Promise<ImageBitmap> => {
+  const z = Math.min(tile.z, DATA_ZOOM);
+  const [x, y] = [tile.x, tile.y].map(index => Math.floor(index / 2 ** (tile.z - z)));
+  const url = `/dev/tiles/streets/${z}/${x}/${y}`;
+  const loading = lands.get(url) ?? fetchLand(url);
+  lands.set(url, loading);
+  const land = await loading;
+  // From farther out a roof is less than a pixel, and a texture does as well.
+  if (tile.z > DATA_ZOOM) {
+    land.scenery ??= planScenery(land.features, x * y);
+    return paintTile(tile, land.features, land.scenery);
+  }
+  return paintTile(tile, land.features);
+};
+
+globalThis.onmessage = ({ data, ports: [port] }: MessageEvent<TileId>) =>
+  paint(data).then(
+    picture => port.postMessage(picture, [picture]),
+    error => port.postMessage(error),
+  );

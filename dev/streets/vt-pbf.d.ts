@@ -1,0 +1,4 @@
+declare module 'vt-pbf' {
+  const vtPbf: { fromVectorTileJs(tile: { layers: Record<string, object> }): Uint8Array };
+  export default vtPbf;
+}
