@@ -1,0 +1,23 @@
+import { defineConfig } from '@playwright/test';
+import { fromRoot } from '../../dev/paths';
+import { chromiumOptions } from './support/chromium';
+import { TIME_ZONE } from './support/clock';
+
+export default defineConfig({
+  testMatch: '*.spec.ts',
+  outputDir: fromRoot('test-results/browser'),
+  globalSetup: './support/globalSetup.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: chromiumOptions(),
+    actionTimeout: 20_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: TIME_ZONE,
+    screenshot: 'only-on-failure',
+  },
+});

@@ -1,0 +1,11 @@
+export { expect } from '@playwright/test';
+export { SYSTEM_SETTINGS_URL } from '../../../dev/phone/conditions';
+export type { Account } from '../../support/backend';
+export { CHICAGO, saleDay } from '../../support/client';
+export { TODAY, TOMORROW } from '../../support/clock';
+export { at } from './clock';
+export { test, type PhoneOptions } from './fixtures';
+export { expectAccessible, screenshot } from './pages';
+export type { Phone } from './phone';
+export { photoFiles } from './photos';
+export type { World } from './world';
