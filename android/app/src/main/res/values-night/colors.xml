@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#F7A552</color>
+</resources>
