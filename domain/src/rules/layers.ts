@@ -35,3 +35,6 @@ export const resolveLayers = (
     traffic: premium && choice.traffic,
   };
 };
+
+export const hasPremiumLayer = ({ base, traffic }: MapLayers): boolean =>
+  base === 'satellite' || traffic;

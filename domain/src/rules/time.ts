@@ -18,8 +18,21 @@ export const dateIn = (timeZone: string, instant: number): string =>
 export const clockTimeIn = (timeZone: string, instant: number): string =>
   lightFormat(new TZDate(instant, timeZone), 'HH:mm');
 
+// Zone arithmetic is slow, above all on Hermes, and sales share a few dates and hours.
+const knownInstants = new Map<string, number>();
+const MAX_KNOWN_INSTANTS = 5000;
+
 export const instantIn = (timeZone: string, date: string, clockTime: string): number => {
-  const [year, month, day] = date.split('-').map(Number);
-  const [hour, minute] = clockTime.split(':').map(Number);
-  return new TZDate(year, month - 1, day, hour, minute, timeZone).getTime();
+  const key = `${date} ${clockTime} ${timeZone}`;
+  let instant = knownInstants.get(key);
+  if (instant === undefined) {
+    const [year, month, day] = date.split('-').map(Number);
+    const [hour, minute] = clockTime.split(':').map(Number);
+    instant = new TZDate(year, month - 1, day, hour, minute, timeZone).getTime();
+    if (knownInstants.size === MAX_KNOWN_INSTANTS) {
+      knownInstants.clear();
+    }
+    knownInstants.set(key, instant);
+  }
+  return instant;
 };

@@ -1,0 +1,1 @@
+export const NavigationAppRow = (): null => null;

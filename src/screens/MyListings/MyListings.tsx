@@ -1,0 +1,1 @@
+export const MyListings = (): null => null;

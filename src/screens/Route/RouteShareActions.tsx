@@ -1,0 +1,1 @@
+export const RouteShareActions = (_props: { date: string }): null => null;

@@ -1,0 +1,1 @@
+export const SaleForm = (): null => null;

@@ -1,0 +1,40 @@
+import type { GeocodeResult, OwnSale, Place, Sale, SaleTap } from '@saturhaul/domain';
+import { backend } from './backend.service';
+
+export const salesService = backend.injectEndpoints({
+  endpoints: build => ({
+    sale: build.query<Sale | OwnSale, string>({
+      query: id => ({ url: `/sales/${id}` }),
+      providesTags: ['Sales'],
+    }),
+    ownSales: build.query<OwnSale[], void>({
+      query: () => ({ url: '/me/sales', quiet: true }),
+      transformResponse: ({ sales }: { sales: OwnSale[] }) => sales,
+      providesTags: ['Sales'],
+    }),
+    streetView: build.query<{ url: string }, string>({
+      query: id => ({ url: `/sales/${id}/streetview` }),
+      providesTags: ['Sales'],
+    }),
+    countTap: build.mutation<void, SaleTap & { saleId: string }>({
+      query: ({ saleId, kind }) => ({
+        method: 'post',
+        url: `/sales/${saleId}/taps`,
+        data: { kind },
+        quiet: true,
+      }),
+    }),
+    geocode: build.query<Place[], string>({
+      query: q => ({ url: '/geocode', params: { q } }),
+      transformResponse: ({ places }: GeocodeResult) => places,
+    }),
+  }),
+});
+
+export const {
+  useSaleQuery,
+  useOwnSalesQuery,
+  useStreetViewQuery,
+  useCountTapMutation,
+  useLazyGeocodeQuery,
+} = salesService;
