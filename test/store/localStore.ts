@@ -1,8 +1,5 @@
 import Fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { z } from 'zod';
 import {
   APP_ID,
@@ -14,6 +11,7 @@ import {
 import { createSigningChain, type SigningChain } from './signingChain';
 import { StoreAccount } from './storeAccount';
 import { STORE_EVENTS, STORE_OUTCOMES } from './storeControls';
+import { writeTemporaryFile } from './temporaryFile';
 
 export interface LocalStore {
   url: string;
@@ -75,9 +73,7 @@ export const startLocalStore = async ({
   backendUrl,
 }: LocalStoreOptions): Promise<LocalStore> => {
   const chain = await createSigningChain();
-  const folder = await mkdtemp(join(tmpdir(), 'saturhaul-store-'));
-  const rootFile = join(folder, 'root.pem');
-  await writeFile(rootFile, chain.root.toString('pem'));
+  const rootFile = await writeTemporaryFile(chain.root.toString('pem'));
 
   const notify = async (notice: Notice, transaction: Transaction): Promise<void> => {
     const response = await fetch(`${backendUrl()}/billing/apple/notifications`, {
@@ -104,13 +100,13 @@ export const startLocalStore = async ({
     settings: {
       PREMIUM_PRODUCT_ID: PRODUCT_ID,
       APPLE_BUNDLE_ID: APP_ID,
-      APPLE_ROOT_CERT: rootFile,
+      APPLE_ROOT_CERT: rootFile.path,
     },
     chain,
     account,
     close: async () => {
       await app.close();
-      await rm(folder, { recursive: true });
+      await rootFile.remove();
     },
   };
 };
