@@ -72,11 +72,3 @@ export const parseAddress = (text: string): Address => {
     postcode: POSTCODE.exec(plain)?.[1] ?? '',
   };
 };
-
-/** The same for every spelling of one house and for all its units. It leaves the town out. */
-export const houseKey = (text: string): string => {
-  const { number, prefix, name, type, suffix } = parseAddress(text);
-  return (number ? [number, prefix, name, type, suffix] : wordsOf(text.split(',')[0]))
-    .filter(Boolean)
-    .join(' ');
-};

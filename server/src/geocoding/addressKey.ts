@@ -1,7 +1,7 @@
-import { foldText } from '@saturhaul/domain';
+import { parseAddress, type Address } from './address';
 
-/** What two spellings of one address have in common, or null if it names no house. */
-export const addressKey = (address: string): string | null =>
-  foldText(address)
-    .replace(/[^\p{L}\p{N}]+/gu, ' ')
-    .trim() || null;
+export const houseKey = ({ number, prefix, name, type, suffix }: Address): string | null =>
+  number && name ? [number, prefix, name, type, suffix].filter(Boolean).join(' ') : null;
+
+/** The same for every spelling and unit of a house, or null if it names none. It has no town. */
+export const addressKey = (address: string): string | null => houseKey(parseAddress(address));
