@@ -1,0 +1,40 @@
+/* eslint-env browser */
+// Every form works without this file, which only makes them more comfortable.
+
+const each = (selector, work) => document.querySelectorAll(selector).forEach(work);
+
+let hasUnsavedText = false;
+
+document.addEventListener('submit', ({ submitter }) => {
+  hasUnsavedText = false;
+  submitter?.setAttribute('aria-busy', 'true');
+});
+
+window.addEventListener('pageshow', () =>
+  each('[aria-busy]', button => button.removeAttribute('aria-busy')),
+);
+
+each('form[data-unsaved]', form => {
+  hasUnsavedText = form.dataset.unsaved === 'yes';
+  form.addEventListener('input', () => (hasUnsavedText = true));
+  window.addEventListener('beforeunload', event => hasUnsavedText && event.preventDefault());
+});
+
+each('[data-locate]', button => {
+  const { lat, lng, located } = button.form.elements;
+  button.hidden = false;
+  button.addEventListener('click', () => {
+    located.value = button.dataset.locate;
+    navigator.geolocation.getCurrentPosition(
+      ({ coords }) => {
+        lat.value = coords.latitude.toFixed(6);
+        lng.value = coords.longitude.toFixed(6);
+        located.value = button.dataset.found;
+      },
+      () => (located.value = button.dataset.failed),
+      { enableHighAccuracy: true, timeout: 20000 },
+    );
+  });
+});
+
+document.querySelector('[aria-invalid="true"]')?.focus();

@@ -1,0 +1,15 @@
+export const site = {
+  locale: 'en-US',
+  name: 'Saturhaul',
+  summary: 'Find yard sales near you, plan the shortest route, and list your own sale for free.',
+  pageTitle: (title: string): string => `${title} · Saturhaul`,
+  mainMenu: 'Main',
+  aboutMenu: 'About',
+  signIn: 'Sign in',
+  listings: 'My listings',
+  account: 'Account',
+  import: 'Import',
+  terms: 'Terms',
+  privacy: 'Privacy',
+  openApp: 'Open in the app',
+};
