@@ -1,1 +1,3 @@
-export {};
+export * from './event';
+export * from './outline';
+export * from './sign';
