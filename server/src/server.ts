@@ -20,7 +20,7 @@ export interface Server {
 
 /** Migrates the database and builds the server, which does nothing until it listens. */
 export const createServer = async (settings: Settings, clock: Clock): Promise<Server> => {
-  const app = createApp(settings);
+  const app = createApp(settings, clock);
   const db = openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE);
   const jobs = createJobs(settings.DATABASE_URL, db, app.log);
   const mailer = createMailer(settings);

@@ -8,6 +8,7 @@ import { MAX_PHOTO_BYTES, MINUTE_MS, SERVER_TIME_HEADER } from '@saturhaul/domai
 import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
 import { addBearerAuth } from '../auth/access';
+import type { Clock } from '../clock';
 import { notFound, rateLimited } from '../errors';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
@@ -15,12 +16,13 @@ import { loggerOptions } from './logging';
 import { sendRefusal } from './refusal';
 import { validatorCompiler } from './validation';
 
-export const createApp = (settings: Settings): FastifyInstance =>
+export const createApp = (settings: Settings, clock: Clock): FastifyInstance =>
   Fastify({
     logger: loggerOptions(settings),
     trustProxy: settings.TRUSTED_PROXIES,
     requestTimeout: 5 * MINUTE_MS,
-    frameworkErrors: sendRefusal,
+    frameworkErrors: (error, request, reply) =>
+      sendRefusal(error, request, reply.header(SERVER_TIME_HEADER, clock.now())),
   });
 
 const securityHeaders = ({ PUBLIC_URL }: Settings): FastifyHelmetOptions => {

@@ -9,12 +9,14 @@ import {
 } from '@saturhaul/domain';
 import { z } from 'zod';
 import { requireUser, SIGNED_IN, viewerOf } from '../auth/access';
+import { notFound } from '../errors';
 import { UNCHECKED_ANSWER } from '../http/validation';
 import type { Routes } from '../services';
 import { createSale } from './create';
 import { listOwnSales, requireSale } from './read';
 import { deleteSale } from './remove';
 import { searchSales } from './search';
+import { findStreetView } from './streetView';
 import { updateSale } from './update';
 
 export const salesRoutes: Routes = async (app, { services }) => {
@@ -40,6 +42,23 @@ export const salesRoutes: Routes = async (app, { services }) => {
     '/sales/:id',
     { schema: { params: idParamsSchema, response: { 200: z.union([ownSaleSchema, saleSchema]) } } },
     request => requireSale(services, viewerOf(request), request.params.id),
+  );
+
+  app.get(
+    '/sales/:id/streetview',
+    {
+      schema: {
+        params: idParamsSchema,
+        description: 'Redirects to the photo, or gives `{url}` when JSON is asked for first.',
+      },
+    },
+    async (request, reply) => {
+      const url = await findStreetView(services, viewerOf(request), request.params.id);
+      if (!url) {
+        throw notFound('Nobody has added a view from the street yet.');
+      }
+      return request.headers.accept?.startsWith('application/json') ? { url } : reply.redirect(url);
+    },
   );
 
   app.post(

@@ -1,4 +1,4 @@
-import { dateIn, type OwnSale, type SaleTap } from '@saturhaul/domain';
+import { dateIn, DAY_MS, type OwnSale, type SaleTap } from '@saturhaul/domain';
 import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 import { keyedHash } from '../auth/secrets';
@@ -33,4 +33,10 @@ export const countTap = async (
     select ${sale.id}, date, 1 from first_tap
     on conflict (sale_id, date) do update set ${column} = listing_stats.${column} + 1
   `.execute(db);
+};
+
+/** A fingerprint is of no use once its day is over in every zone. */
+export const forgetOldTaps = async ({ db, clock }: Services): Promise<void> => {
+  const yesterday = dateIn('UTC', clock.now() - DAY_MS);
+  await db.deleteFrom('countedTaps').where('date', '<', yesterday).execute();
 };
