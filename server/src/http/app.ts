@@ -2,7 +2,7 @@ import { constants as zlib } from 'node:zlib';
 import compress from '@fastify/compress';
 import helmet, { type FastifyHelmetOptions } from '@fastify/helmet';
 import multipart from '@fastify/multipart';
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { MAX_PHOTO_BYTES, MINUTE_MS, SERVER_TIME_HEADER } from '@saturhaul/domain';
 import Fastify, { type FastifyInstance } from 'fastify';
@@ -66,7 +66,7 @@ export const registerPlugins = async (app: FastifyInstance, services: Services):
   await app.register(rateLimit, {
     max: settings.REQUESTS_PER_MINUTE,
     timeWindow: MINUTE_MS,
-    keyGenerator: request => request.session?.user.id ?? request.ip,
+    keyGenerator: request => request.session?.user.id ?? normalizeIP(request.ip),
     errorResponseBuilder: (_, { after }) =>
       rateLimited(`Too many requests. Try again in ${after}.`),
   });
