@@ -8,5 +8,6 @@ export { parseSettings, type Settings } from './settings';
 
 export { findOrCreateUser } from './accounts/users';
 export { startSession } from './auth/sessions';
+export { loadAddresses } from './geocoding/loadAddresses';
 export { storePhoto } from './photos/store';
 export { createDetectedSale, createSale, createSales } from './sales/create';

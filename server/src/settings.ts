@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
 import { billingSettings } from './billing/settings';
+import { websiteSettings } from './website/settings';
 
 const webAddress = z.url({ protocol: /^https?$/ });
 
@@ -26,6 +27,7 @@ const settingsSchema = z
     REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(30_000),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
     ...billingSettings,
+    ...websiteSettings,
   })
   .refine(({ OIDC_ISSUER, OIDC_CLIENT_ID }) => !OIDC_ISSUER === !OIDC_CLIENT_ID, {
     path: ['OIDC_CLIENT_ID'],

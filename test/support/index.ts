@@ -3,3 +3,4 @@ export * from './backend';
 export * from './client';
 export * from './clock';
 export * from './database';
+export * from './serverProcess';

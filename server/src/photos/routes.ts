@@ -1,7 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import serveFiles from '@fastify/static';
 import { HOUR_MS, MAX_PHOTO_BYTES } from '@saturhaul/domain';
-import type { FastifyError, FastifyRequest } from 'fastify';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { requireUser, SIGNED_IN } from '../auth/access';
 import { ApiError, invalid } from '../errors';
@@ -10,19 +10,24 @@ import { storePhoto } from './store';
 import { sweepPhotos } from './sweep';
 import { PHOTO_PATH } from './urls';
 
-const readUpload = async (request: FastifyRequest): Promise<Buffer> => {
-  try {
-    const file = await request.file({ limits: { files: 1, fields: 10 } });
-    if (file?.fieldname === 'photo') {
-      return await file.toBuffer();
-    }
-  } catch (error) {
-    if ((error as FastifyError).code === 'FST_REQ_FILE_TOO_LARGE') {
-      const message = `That photo is too large. Choose one under ${MAX_PHOTO_BYTES / 2 ** 20} MB.`;
-      throw new ApiError(413, 'too_large', message, 'photo');
-    }
-  }
+const UPLOAD_OPTIONS = { limits: { files: 1, fields: 10 }, throwFileSizeLimit: false };
+
+const refuseMalformed = (): never => {
   throw invalid('photo', 'Send one picture, as the multipart field "photo".');
+};
+
+const readUpload = async (request: FastifyRequest): Promise<Buffer> => {
+  const part = await request.file(UPLOAD_OPTIONS).catch(refuseMalformed);
+  if (part?.fieldname !== 'photo') {
+    return refuseMalformed();
+  }
+  const bytes = await part.toBuffer().catch(refuseMalformed);
+  // The plugin's own check misses a file that is cut between two chunks.
+  if (part.file.truncated) {
+    const message = `That photo is too large. Choose one under ${MAX_PHOTO_BYTES / 2 ** 20} MB.`;
+    throw new ApiError(413, 'too_large', message, 'photo');
+  }
+  return bytes;
 };
 
 export const photosRoutes: Routes = async (app, { services }) => {
