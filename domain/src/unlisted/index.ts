@@ -1,1 +1,4 @@
-export {};
+export * from './dwell';
+export * from './frequentPlaces';
+export * from './gathering';
+export * from './stays';

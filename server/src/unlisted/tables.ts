@@ -1,1 +1,12 @@
-export interface UnlistedTables {}
+import type { DeviceDwell } from '@saturhaul/domain';
+
+export interface StoredPing extends DeviceDwell {
+  cellId: string;
+  minutes: number;
+  /** The midnight that ends its day. */
+  expiresAt: Date;
+}
+
+export interface UnlistedTables {
+  dwellPings: StoredPing;
+}
