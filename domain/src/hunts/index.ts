@@ -1,1 +1,4 @@
-export {};
+export * from './heat';
+export * from './outing';
+export * from './shapes';
+export * from './totals';
