@@ -50,6 +50,3 @@ export const PALETTES: Record<MapLayers['base'], Palette> = {
     halo: '#14170F',
   },
 };
-
-/** From free-flowing to stopped. */
-export const TRAFFIC_COLORS = ['#16B45E', '#FFA41B', '#E5282B', '#8E1014'] as const;

@@ -6,9 +6,10 @@ import type {
   SymbolLayerSpecification,
 } from 'maplibre-gl';
 import labelFont from '../../../assets/fonts/Roboto-Medium.ttf';
+import { mapColors } from '../../../src/libs/theme/mapColors';
 import { DATA_ZOOM, FARTHEST_ZOOM } from '../../streets/features';
 import { AERIAL_SOURCE } from './aerial/source';
-import { PALETTES, TRAFFIC_COLORS, type Palette } from './palettes';
+import { PALETTES, type Palette } from './palettes';
 import { SURROUNDINGS } from './surroundings';
 
 const { origin } = window.location;
@@ -139,7 +140,7 @@ const tileSource = (set: string): StyleSpecification['sources'][string] => ({
 /** Every combination has the same sources and layers, so a switch only repaints. */
 export const styleFor = ({ base, traffic }: MapLayers): StyleSpecification => {
   const palette = PALETTES[base];
-  const [free, slow, heavy, stopped] = TRAFFIC_COLORS;
+  const [free, slow, heavy, stopped] = mapColors.traffic;
   return {
     version: 8,
     'font-faces': { Labels: origin + labelFont },

@@ -28,17 +28,6 @@ interface Fixtures {
   supervise(context: BrowserContext): Promise<void>;
 }
 
-const signInByMail = async (phone: Phone, backend: World, email: string) => {
-  await backend.guest.ok('POST', '/auth/email-link', { email });
-  const [link] = (await backend.mail.next(email)).links;
-  const [answer] = await Promise.all([
-    phone.page.waitForResponse('**/auth/session'),
-    phone.restart(link),
-  ]);
-  const { token } = await answer.json();
-  await expect.poll(() => phone.page.evaluate(() => JSON.stringify(localStorage))).toContain(token);
-};
-
 export const test = base.extend<Fixtures>({
   startTime: [at('08:00'), { option: true }],
   settings: [{}, { option: true }],
@@ -77,6 +66,10 @@ export const test = base.extend<Fixtures>({
         ...rest,
       };
       const localStorage = [{ name: STORAGE_KEYS.conditions, value: JSON.stringify(conditions) }];
+      if (account) {
+        const session = await backend.signIn(account.user.email);
+        localStorage.push({ name: SESSION_KEY, value: encodeSession(session) });
+      }
       const context = await browser.newContext({
         colorScheme,
         ...(viewport && { viewport }),
@@ -89,9 +82,6 @@ export const test = base.extend<Fixtures>({
         await context.newPage(),
         backend.store.account(conditions.storeAccount),
       );
-      if (account) {
-        await signInByMail(phone, backend, account.user.email);
-      }
       await beforeLaunch?.(phone);
       await phone.restart(link);
       return phone;
