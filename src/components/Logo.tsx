@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 import { palettes } from '../libs/theme';
 
 const { accent, page } = palettes.light;
@@ -10,16 +10,8 @@ export const Logo = ({ size }: { size: number }): ReactElement => (
     <Rect width={96} height={96} rx={22} fill={accent} />
     <Path
       fill={page}
-      d="M48 18a26 26 0 0 0-20 42.6l17.2 21.7a3.6 3.6 0 0 0 5.6 0L68 60.6A26 26 0 0 0 48 18Z"
+      fillRule="evenodd"
+      d="M48 14A27 27 0 0 0 27 58L45.2 81.6A3.5 3.5 0 0 0 50.8 81.6L69 58A27 27 0 0 0 48 14ZM48 19.5A4 4 0 1 1 48 27.5A4 4 0 1 1 48 19.5ZM46 34A2 2 0 0 1 50 34V37H54A2 2 0 0 1 54 41H46A3 3 0 0 0 46 47H50A7 7 0 0 1 50 61V64A2 2 0 0 1 46 64V61H42A2 2 0 0 1 42 57H50A3 3 0 0 0 50 51H46A7 7 0 0 1 46 37Z"
     />
-    <Circle cx={48} cy={27.5} r={4} fill={accent} />
-    <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-      <Path stroke={page} strokeWidth={2.4} d="M49 19c1.5-7 7-10 12-8s9 2 12-1" />
-      <Path
-        stroke={accent}
-        strokeWidth={4}
-        d="M54.5 44.5c-1-2.3-3.4-3.5-6.5-3.5-3.8 0-6.5 2-6.5 5 0 6.8 13.5 3.2 13.5 10.5 0 3.2-3 5.2-7 5.2-3.5 0-6-1.4-7-4M48 37.5V41m0 21v3.5"
-      />
-    </G>
   </Svg>
 );
