@@ -86,8 +86,10 @@ export const followFix = (before: Whereabouts | null, fix: Fix): StayProgress =>
     return { whereabouts, ended: [] };
   }
 
-  const travelMs = metersBetween(stay, first) / TOWN_METERS_PER_MS;
-  const leftBy = Math.max(stay.lastSeenAt, first.at - travelMs);
+  const setOutFor = (stray: Fix): number =>
+    stray.at - metersBetween(stay, stray) / TOWN_METERS_PER_MS;
+  // The first stray alone could be a jump just before a gap.
+  const leftBy = Math.max(stay.lastSeenAt, setOutFor(first), setOutFor(later[0]));
   // The strays may already be the start of the next stay.
   return later.reduce<StayProgress>(
     (progress, stray) => {

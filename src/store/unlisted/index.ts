@@ -1,12 +1,10 @@
 import type { Reducer } from '@reduxjs/toolkit';
 import type { Device } from '../../device/device';
-import type { Listen } from '../../types/store.types';
+import { persisted } from '../persisted';
+import { unlistedSlice, type UnlistedState } from './unlisted.slice';
 
-export type UnlistedState = null;
+export { listenForUnlisted } from './unlisted.listeners';
+export type { UnlistedState };
 
-export const createUnlistedReducer =
-  (_device: Device): Reducer<UnlistedState> =>
-  () =>
-    null;
-
-export const listenForUnlisted = (_listen: Listen): void => {};
+export const createUnlistedReducer = ({ storage }: Device): Reducer<UnlistedState> =>
+  persisted('unlisted', storage, unlistedSlice.reducer);
