@@ -79,6 +79,12 @@ test('a stored field that the rule does not name reaches nobody', () => {
   assert.equal('searchText' in view({ searchText: 'yard sale' }, OWNER), false);
 });
 
+test('a detected sale without a rounded point shows only with premium', () => {
+  const besideAnother = { ...DETECTED, snappedGeohash: null };
+  assert.equal(view(besideAnother, GUEST), null);
+  assert.ok(view(besideAnother, SUBSCRIBER));
+});
+
 test('to a free viewer, detected sales anywhere in one cell look the same', () => {
   const degrees = max => fc.integer({ min: -max * 1e6, max: max * 1e6 }).map(micro => micro / 1e6);
   fc.assert(

@@ -4,7 +4,10 @@ type Derived = 'approximate' | 'photoUrls' | 'photoCount' | 'streetPhotoUrl' | '
 
 /** All that the server knows of a sale. It reaches a viewer only through `viewSale`. */
 export interface StoredSale extends Omit<OwnSale, Derived | 'releaseAt' | 'createdAt'> {
-  /** Of the rounded point, which only a detected sale has. */
+  /**
+   * Of a detected sale's rounded point. One that lies by another's circle has none, and shows only
+   * with premium.
+   */
   snappedGeohash: string | null;
   /** File names, so that the server's address can change. */
   photos: string[];

@@ -83,7 +83,8 @@ export const viewSale = (
   if (!hasPin(sale)) {
     return null;
   }
-  return stored.source === 'detected' && !viewer.premium
-    ? rounded(sale, stored.snappedGeohash ?? '')
-    : sale;
+  if (stored.source !== 'detected' || viewer.premium) {
+    return sale;
+  }
+  return stored.snappedGeohash ? rounded(sale, stored.snappedGeohash) : null;
 };

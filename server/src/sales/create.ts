@@ -120,7 +120,9 @@ export const createSale = (services: Services, ownerId: string, input: NewSale):
 /** Saves a public sale that nobody owns, at its exact point, and gives its id. */
 export const createDetectedSale = async (
   services: Services,
-  detected: Pick<Sale, 'title' | 'description' | 'address' | 'lat' | 'lng' | 'days'>,
+  detected: Pick<Sale, 'title' | 'description' | 'address' | 'lat' | 'lng' | 'days'> & {
+    id?: string;
+  },
 ): Promise<string> => {
   const facts = newFacts(services, null, { ...detected, kind: 'yard', source: 'listing' });
   const sale = toStoredSale({ ...facts, source: 'detected' });

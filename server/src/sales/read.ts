@@ -43,7 +43,7 @@ export const STORED_SALE = [
 ] as const;
 
 /** Narrows a query on `sales` to what `viewSales` lets through, so that limits and counts are right. */
-export const visibleTo = ({ userId }: Viewer, now: number): Expression<SqlBool> => {
+export const visibleTo = ({ userId, premium }: Viewer, now: number): Expression<SqlBool> => {
   const eb = expressionBuilder<Tables, 'sales'>();
   return eb.and([
     // Neither a draft nor a removed sale has a pin.
@@ -53,6 +53,9 @@ export const visibleTo = ({ userId }: Viewer, now: number): Expression<SqlBool> 
       eb('sales.releaseAt', '<=', new Date(now)),
       eb('sales.ownerId', '=', userId),
     ]),
+    premium
+      ? eb.lit(true)
+      : eb('sales.source', '<>', 'detected').or('sales.snappedGeohash', 'is not', null),
   ]);
 };
 
