@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { fromRoot } from '../../dev/paths';
 import { chromiumOptions } from './support/chromium';
-import { TIME_ZONE } from './support/clock';
+import { PHONE_BROWSER } from './support/install';
 
 export default defineConfig({
   testMatch: '*.spec.ts',
@@ -15,9 +15,7 @@ export default defineConfig({
   use: {
     launchOptions: chromiumOptions(),
     actionTimeout: 20_000,
-    viewport: { width: 390, height: 844 },
-    locale: 'en-US',
-    timezoneId: TIME_ZONE,
+    ...PHONE_BROWSER,
     screenshot: 'only-on-failure',
   },
 });

@@ -1,10 +1,9 @@
 import type { BrowserContext } from '@playwright/test';
 import { instantIn } from '@saturhaul/domain';
+import { TOWN_TIME_ZONE } from '../../../dev/phone/conditions';
 import { TODAY } from '../../support/clock';
 
-export const TIME_ZONE = 'America/Chicago';
-
-export const at = (clockTime: string, date = TODAY, timeZone = TIME_ZONE) =>
+export const at = (clockTime: string, date = TODAY, timeZone = TOWN_TIME_ZONE) =>
   instantIn(timeZone, date, clockTime);
 
 /** The time of the server, the store and the phones. It runs on from wherever it is put. */

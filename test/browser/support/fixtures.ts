@@ -1,18 +1,12 @@
-import { test as base, expect, type BrowserContext, type ViewportSize } from '@playwright/test';
-import { DEFAULT_CONDITIONS, STORAGE_KEYS, type Conditions } from '../../../dev/phone/conditions';
-import type { Account } from '../../support/backend';
-import { CHICAGO } from '../../support/client';
+import { test as base, expect, type BrowserContext } from '@playwright/test';
 import { at, WorldClock } from './clock';
-import { Phone } from './phone';
+import { installPhone, type InstallOptions } from './install';
+import type { Phone } from './phone';
 import { startWorld, type World } from './world';
 
-export interface PhoneOptions extends Partial<Conditions> {
-  /** Signs the phone in to this account, with a session of its own. A guest otherwise. */
-  account?: Account;
+export interface PhoneOptions extends InstallOptions {
   /** The link that launches the app. */
   link?: string;
-  colorScheme?: 'light' | 'dark';
-  viewport?: ViewportSize;
   /** Runs before the first launch, to route or watch its requests. */
   beforeLaunch?(phone: Phone): unknown;
 }
@@ -57,31 +51,10 @@ export const test = base.extend<Fixtures>({
 
   openPhone: async ({ browser, backend, supervise }, provide) => {
     const contexts: BrowserContext[] = [];
-    await provide(async ({ account, link, colorScheme, viewport, beforeLaunch, ...rest } = {}) => {
-      const conditions: Conditions = {
-        ...DEFAULT_CONDITIONS,
-        position: CHICAGO,
-        map: 'plain',
-        storeAccount: account?.user.email ?? `phone ${contexts.length + 1}`,
-        ...rest,
-      };
-      const localStorage = [{ name: STORAGE_KEYS.conditions, value: JSON.stringify(conditions) }];
-      if (account) {
-        const session = await backend.signIn(account.user.email);
-        localStorage.push({ name: SESSION_KEY, value: encodeSession(session) });
-      }
-      const context = await browser.newContext({
-        colorScheme,
-        ...(viewport && { viewport }),
-        storageState: { cookies: [], origins: [{ origin: backend.url, localStorage }] },
-      });
-      contexts.push(context);
-      await supervise(context);
-
-      const phone = new Phone(
-        await context.newPage(),
-        backend.store.account(conditions.storeAccount),
-      );
+    await provide(async ({ link, beforeLaunch, ...options } = {}) => {
+      const phone = await installPhone(browser, backend, options);
+      contexts.push(phone.page.context());
+      await supervise(phone.page.context());
       await beforeLaunch?.(phone);
       await phone.restart(link);
       return phone;
