@@ -46,7 +46,7 @@ async function* partsOf(
 export const readMultipartForm = async (
   request: FastifyRequest,
   limits: FormLimits,
-  onUpload?: (upload: Upload) => unknown,
+  onUpload: (upload: Upload, earlierFields: URLSearchParams) => unknown,
 ): Promise<URLSearchParams> => {
   const fields = new URLSearchParams();
   for await (const [field, content] of partsOf(request, limits)) {
@@ -54,7 +54,7 @@ export const readMultipartForm = async (
       fields.append(field, content);
     } else if (content.name || content.bytes?.length !== 0) {
       // A file input that was left empty sends neither a name nor bytes.
-      await onUpload?.(content);
+      await onUpload(content, fields);
     }
   }
   return fields;

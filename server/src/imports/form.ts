@@ -11,6 +11,7 @@ import { z } from 'zod';
 import { ApiError, invalid } from '../errors';
 import { parseAddress } from '../geocoding/address';
 import { hasLocality } from '../geocoding/houses';
+import { checkFields } from '../http/checkFields';
 import { readMultipartForm, type Upload } from '../http/multipartForm';
 import { MAX_SHEET_BYTES } from './sheet/limits';
 import { readSheet, type SheetRow } from './sheet/readSheet';
@@ -19,14 +20,16 @@ import { fileProblems } from './sheet/text';
 
 export const USUAL_HOURS = { start: '08:00', end: '14:00' };
 
+/** An event's id, or its link. */
+export const eventLinkSchema = z
+  .string()
+  .transform(link => /\/e\/([\w-]+)/.exec(link)?.[1] ?? link.trim())
+  .refine(id => idSchema.safeParse(id).success, "Paste the event's link, from its Share button.")
+  .pipe(idSchema);
+
 export const sharingSchema = z.object({
   visibility: z.enum(VISIBILITIES).default(defaultVisibility('contributed')),
-  eventId: z
-    .string()
-    .transform(link => /\/e\/([\w-]+)/.exec(link)?.[1] ?? link.trim())
-    .refine(id => idSchema.safeParse(id).success, "Paste the event's link, from its Share button.")
-    .pipe(idSchema)
-    .optional(),
+  eventId: eventLinkSchema.optional(),
 });
 export type Sharing = z.infer<typeof sharingSchema>;
 
@@ -55,14 +58,6 @@ export const readImportForm = async (request: FastifyRequest): Promise<ImportFor
   };
   const fields = await readMultipartForm(request, limits, file => (upload = file));
   return { fields: Object.fromEntries([...fields].filter(([, value]) => value.trim())), upload };
-};
-
-export const checkFields = <Checked>(schema: z.ZodType<Checked>, fields: unknown): Checked => {
-  const { data, error } = schema.safeParse(fields);
-  if (error) {
-    throw invalid(error.issues[0].path.join('.'), error.issues[0].message);
-  }
-  return data;
 };
 
 /** The rows of the uploaded file, or of the text pasted in its place. */

@@ -1,8 +1,8 @@
-import { METERS_PER_MILE, metersBetween, type Point } from '@saturhaul/domain';
+import type { Point } from '@saturhaul/domain';
 import { anyOf } from '../db/anyOf';
 import { parseAddress, type Address } from '../geocoding/address';
-import { findPostcode, findTowns } from '../geocoding/gazetteer';
 import { findHouses } from '../geocoding/houses';
+import { isFarFromTown } from '../geocoding/typedPin';
 import type { Services } from '../services';
 import { findImported, findRepeats, identityOf } from './duplicates';
 import type { SheetRow } from './sheet/readSheet';
@@ -16,20 +16,8 @@ export interface ReviewedRow extends SheetRow {
   outcome: (typeof OUTCOMES)[number];
 }
 
-const FARTHEST_FROM_TOWN_METERS = 100 * METERS_PER_MILE;
-
 export const becomesSale = ({ outcome }: ReviewedRow): boolean =>
   outcome === 'placed' || outcome === 'draft';
-
-/** Catches a lost minus sign, swapped columns and zeros. */
-const isFarFromTown = (pin: Point, { town, region, postcode }: Address): boolean => {
-  const area = findPostcode(postcode);
-  const centers = area ? [area] : findTowns(town, region);
-  return (
-    centers.length > 0 &&
-    centers.every(center => metersBetween(center, pin) > FARTHEST_FROM_TOWN_METERS)
-  );
-};
 
 const place = (row: SheetRow, address: Address, houses: Point[]): ReviewedRow => {
   const { lat, lng } = row;

@@ -1,14 +1,8 @@
-import {
-  MAX_LENGTH,
-  newSaleSchema,
-  pointSchema,
-  SALE_KINDS,
-  type Point,
-  type SaleDay,
-} from '@saturhaul/domain';
+import { MAX_LENGTH, newSaleSchema, SALE_KINDS, type Point, type SaleDay } from '@saturhaul/domain';
 import { z } from 'zod';
 import { parseAddress } from '../../geocoding/address';
 import { findTowns } from '../../geocoding/gazetteer';
+import { readPin } from '../../geocoding/typedPin';
 import { rowProblems, untitledSale } from './text';
 import { readTable } from './readTable';
 import { recordsOf, type SheetRecord } from './records';
@@ -75,23 +69,11 @@ const addressOf = (cells: Cells, formTown: string, homeRegion: string): string =
 };
 
 const pinOf = ({ lat: [lat = ''] = [], lng: [lng = ''] = [] }: Cells): Point | undefined => {
-  const degrees = (cell: string): number =>
-    cell
-      ? Number(
-          cell
-            .replace(',', '.')
-            .replace(/^[\p{Pd}−]/u, '-')
-            .replace(/°$/, ''),
-        )
-      : NaN;
-  if (!lat && !lng) {
-    return undefined;
-  }
-  const pin = pointSchema.safeParse({ lat: degrees(lat), lng: degrees(lng) });
-  if (!pin.success) {
+  const pin = readPin(lat, lng);
+  if (!pin && (lat || lng)) {
     throw new SheetProblem(rowProblems.unreadablePin(lat, lng));
   }
-  return pin.data;
+  return pin;
 };
 
 const readRow = (

@@ -115,22 +115,38 @@ details.card[open] {
   opacity: 0.3;
 }
 
-/* The main button comes first in the markup, so that Enter presses it. */
+.text-button {
+  display: flex;
+  align-items: center;
+  align-self: start;
+  min-height: 44px;
+  padding: 0;
+  border: 0;
+  background: none;
+  color: var(--accent-text);
+  font: inherit;
+  font-weight: 600;
+  cursor: pointer;
+}
+/* A button that choosing a file presses shows only while it is busy. */
+.automatic:not([aria-busy]) {
+  display: none;
+}
+
 .submit-bar {
   position: sticky;
   bottom: 0;
-  order: 1;
   margin: 0 -20px;
   padding: 12px 20px;
   border-top: 1px solid var(--divider);
   background: var(--page);
 }
 
-.button[aria-busy='true'] {
+button[aria-busy='true'] {
   position: relative;
   -webkit-text-fill-color: transparent;
 }
-.button[aria-busy='true']::after {
+button[aria-busy='true']::after {
   content: '';
   position: absolute;
   width: 20px;

@@ -20,6 +20,17 @@ each('form[data-unsaved]', form => {
   window.addEventListener('beforeunload', event => hasUnsavedText && event.preventDefault());
 });
 
+each('[data-presses]', input => {
+  const button = input.form.querySelector(`button[value="${input.dataset.presses}"]`);
+  button.classList.add('automatic');
+  input.addEventListener('change', () => button.click());
+});
+
+each('[data-print]', button => {
+  button.hidden = false;
+  button.addEventListener('click', () => window.print());
+});
+
 each('[data-locate]', button => {
   const { lat, lng, located } = button.form.elements;
   button.hidden = false;

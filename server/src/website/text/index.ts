@@ -1,4 +1,8 @@
-import { site } from './site';
+import * as account from './account';
+import * as importing from './importing';
+import * as legal from './legal';
+import * as listings from './listings';
+import * as site from './site';
 
-/** All that the website says. A translation is another object of this shape. */
-export const text = { site };
+/** What the website's pages say. A translation is another object of this shape. */
+export const text = { ...site, ...account, ...listings, ...importing, ...legal };

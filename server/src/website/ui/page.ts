@@ -89,3 +89,16 @@ export const messagePage = (title: string, hint: string, actions?: Html): Page =
 /** Opens one of the website's paths, such as `/s/<token>`, in the installed app. */
 export const openAppButton = (path: string): Html =>
   html`<a class="button outlined" href="saturhaul:/${path}">${site.openApp}</a>`;
+
+/** Asks before something is deleted. Confirming posts to the page's own address. */
+export const confirmPage = (
+  ask: Record<'title' | 'hint' | 'confirm' | 'keep' | 'back', string>,
+): Page =>
+  messagePage(
+    ask.title,
+    ask.hint,
+    html`<form class="tight" method="post">
+      <button class="button danger">${ask.confirm}</button>
+      <a class="button outlined" href="${ask.back}">${ask.keep}</a>
+    </form>`,
+  );

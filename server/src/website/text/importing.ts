@@ -1,0 +1,36 @@
+const sales = (count: number): string => `${count} ${count === 1 ? 'sale' : 'sales'}`;
+
+export const importing = {
+  title: 'Import a spreadsheet',
+  intro:
+    'Put a whole list of sales on your map. You’ll see how each row was read before anything is saved.',
+  token: 'Import token',
+  tokenHint: 'Get it in the app’s Settings.',
+  signIn: 'Or sign in by e-mail',
+  sheet: 'Your list',
+  file: 'File',
+  fileHint: 'CSV, TSV or .xlsx, up to 5,000 rows and 5 MB. E-mails and phone numbers are left out.',
+  pasted: 'Or paste rows',
+  pastedHint: 'One sale a line. Columns such as Address, Items, Date and Hours are recognized.',
+  defaults: 'For rows that don’t say',
+  town: 'Town',
+  townHint: 'Like Chicago, IL.',
+  sharing: 'For all rows',
+  chooseAgain: (name: string): string => `Choose “${name}” again.`,
+  review: 'Review rows',
+  reviewTitle: 'Review the rows',
+  reviewAgain: 'The reviewed rows didn’t arrive whole. Review the list again.',
+  reviewHint: 'Rows without a pin are kept as drafts. Duplicates and refused rows are left out.',
+  outcomes: { placed: 'Placed', draft: 'Need a pin', duplicate: 'Duplicates', refused: 'Refused' },
+  line: 'Line',
+  placed: 'Placed on the map.',
+  confirm: (count: number): string => `Import ${sales(count)}`,
+  nothingNew: 'There is nothing new to import.',
+  change: 'Change the list or its settings',
+  doneTitle: (count: number): string => `Imported ${sales(count)}`,
+  doneBefore: 'Already imported',
+  done: 'The list is on your map in the app.',
+  doneWithDrafts: (count: number): string =>
+    `${sales(count)} couldn’t be placed. Open Needs a Pin in the app to finish.`,
+  another: 'Import another list',
+};
