@@ -1,1 +1,4 @@
-export {};
+export * from './ads';
+export * from './alerts';
+export * from './feedback';
+export * from './moderation';

@@ -1,8 +1,10 @@
 import type { StoredSale } from '@saturhaul/domain';
 import type { Services } from '../services';
+import { refuseObscenity } from './contentFilter';
 
-/** The content filter. Runs after the sales' text is written, in the same transaction. */
-export const screenSales: (
-  services: Services,
-  sales: StoredSale[],
-) => Promise<void> = async () => {};
+/** The content filter. Runs in the transaction that writes the sales, which a refusal undoes. */
+export const screenSales = async (_services: Services, sales: StoredSale[]): Promise<void> => {
+  for (const { title, description, address } of sales) {
+    refuseObscenity({ title, description, address });
+  }
+};
