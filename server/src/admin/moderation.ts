@@ -1,0 +1,63 @@
+import { idParamsSchema, type Post } from '@saturhaul/domain';
+import { z } from 'zod';
+import { sweepPhotos } from '../photos/sweep';
+import { eraseSales } from '../sales/remove';
+import type { Services } from '../services';
+import { defineCommand } from './command';
+import { reviewQueue } from './reviewQueue';
+import { say } from './terminal';
+
+const kindOf = async ({ db }: Services, id: string): Promise<Post['kind']> => {
+  for (const kind of ['sale', 'warning'] as const) {
+    if (await db.selectFrom(`${kind}s`).select('id').where('id', '=', id).executeTakeFirst()) {
+      return kind;
+    }
+  }
+  throw new Error(`No sale or warning has the id ${id}.`);
+};
+
+export const moderationCommands = {
+  list: defineCommand({
+    usage: '',
+    summary: 'Show flagged and reported sales and warnings.',
+    input: z.object(),
+    run: async services => {
+      const entries = await reviewQueue(services);
+      entries.forEach(lines => say(...lines, ''));
+      say(entries.length > 0 ? `${entries.length} to clear or remove.` : 'Nothing to review.');
+    },
+  }),
+
+  clear: defineCommand({
+    usage: 'ID',
+    summary: 'Keep a sale or warning, and drop its flag and reports.',
+    input: idParamsSchema,
+    positional: 'id',
+    run: async (services, { id }) => {
+      const { db } = services;
+      const kind = await kindOf(services, id);
+      await db.deleteFrom('reports').where(`${kind}Id`, '=', id).execute();
+      if (kind === 'sale') {
+        await db.updateTable('warnings').set({ reviewed: true }).where('saleId', '=', id).execute();
+      }
+      say(`Cleared the ${kind}.`);
+    },
+  }),
+
+  remove: defineCommand({
+    usage: 'ID',
+    summary: 'Delete a sale with its photos, or a warning, for good.',
+    input: idParamsSchema,
+    positional: 'id',
+    run: async (services, { id }) => {
+      const kind = await kindOf(services, id);
+      if (kind === 'sale') {
+        await eraseSales(services, [id]);
+        await sweepPhotos(services);
+      } else {
+        await services.db.deleteFrom('warnings').where('id', '=', id).execute();
+      }
+      say(`Removed the ${kind}.`);
+    },
+  }),
+};
