@@ -41,7 +41,7 @@ export default defineConfig({
     minify: false,
     reportCompressedSize: false,
     rolldownOptions: {
-      input: [fromRoot('dev/phone/index.html')],
+      input: ['dev/phone/index.html', 'dev/panel/index.html'].map(fromRoot),
       // react-native-qrcode-svg ships JSX in .js files.
       moduleTypes: { '.js': 'jsx' },
     },

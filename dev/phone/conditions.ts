@@ -42,6 +42,7 @@ export const SYSTEM_SETTINGS_URL = 'app-settings:';
 
 export const STORE_PATH = '/dev/store';
 
+export const TOWN_TIME_ZONE = 'America/Chicago';
 export const HOME: Point = { lat: 41.9, lng: -87.7 };
 
 export const DEFAULT_CONDITIONS: Conditions = {

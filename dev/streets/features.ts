@@ -22,8 +22,6 @@ export const EXTENT = 4096;
 /** The only zoom level that the street data has. */
 export const DATA_ZOOM = 13;
 export const FARTHEST_ZOOM = 7;
-/** In a tile of DATA_ZOOM at Chicago's latitude. */
-export const METERS_PER_UNIT = 0.889;
 
 export const decodeTile = (bytes: Uint8Array): Feature[] =>
   Object.values(new VectorTile(new PbfReader(bytes)).layers).flatMap(layer =>
