@@ -38,11 +38,13 @@ export const EMPTY_ROUTE: PlannedRoute = {
 export const starredStops = (route: PlannedRoute): PlannedStop[] =>
   route.stops.filter(stop => stop.status === 'starred');
 
+export const removedStops = (route: PlannedRoute): PlannedStop[] =>
+  route.stops.filter(stop => stop.status === 'removed');
+
 export const stopFor = (route: PlannedRoute | undefined, saleId: string): PlannedStop | undefined =>
   route?.stops.find(stop => stop.saleId === saleId);
 
-export const saleIdsOf = (stops: readonly PlannedStop[]): string[] =>
-  stops.map(stop => stop.saleId);
+const saleIdsOf = (stops: readonly PlannedStop[]): string[] => stops.map(stop => stop.saleId);
 
 /** The ids of the sales that are starred on any route. */
 export const starredSaleIds = ({ routes }: Pick<Plan, 'routes'>): string[] => [
@@ -93,7 +95,7 @@ export const routeOf = (plan: Plan, userId: string, date: string, context: PlanC
     date,
     stopIds: saleIdsOf(stops),
     visitedStopIds: saleIdsOf(stops.filter(stop => stop.visitedAt)),
-    removedStopIds: saleIdsOf(route.stops.filter(stop => stop.status === 'removed')),
+    removedStopIds: saleIdsOf(removedStops(route)),
     optimizedAt: route.optimizedAt,
     shareToken: route.shareToken,
   };
@@ -106,3 +108,13 @@ export const snapshotOf = (plan: Plan, context: PlanContext): PlanSnapshot => {
   const sales = starredSaleIds({ routes }).flatMap(saleId => context.saleOf(saleId) ?? []);
   return { marks: plan.marks, routes, sales };
 };
+
+/** The time of the latest tap that the plan knows of. */
+export const latestTapTime = ({ marks, routes }: Plan): number =>
+  [
+    ...Object.values(marks).flatMap(mark => [mark.colorSetAt, mark.noteSetAt, mark.hiddenSetAt]),
+    ...Object.values(routes).flatMap(({ orderSetAt, stops }) => [
+      orderSetAt,
+      ...stops.flatMap(stop => [stop.starSetAt, stop.visitSetAt]),
+    ]),
+  ].reduce((latest, time) => Math.max(latest, time), 0);

@@ -1,14 +1,12 @@
 import { pathMeters } from '../rules/geo';
 import { limitsFor } from '../rules/limits';
 import { toIso } from '../rules/time';
-import { orderStops } from './orderStops';
+import { SAME_LENGTH_METERS } from './order/legs';
+import { orderStops } from './order/orderStops';
 import { currentRoute, type PlanContext, starredStops, stopFor, withRoute } from './plan';
 import { PlanRefusal } from './refusal';
 import type { OptimizeRequest, Plan, RouteChange } from './shapes';
 import { setStopOrder, starStop, tapTimeOf } from './stops';
-
-/** Below this, two orders differ only by rounding, and the user's own is kept. */
-const LEAST_SAVING_METERS = 0.001;
 
 /** `PUT /routes/:date`. It never removes a stop. Throws a `PlanRefusal`. */
 export const applyRouteChange = (
@@ -47,7 +45,7 @@ export const applyOptimize = (
 
   const shortest = orderStops(start, manual).map(index => manual[index]);
   const saving = pathMeters([start, ...manual]) - pathMeters([start, ...shortest]);
-  const unvisited = saving > LEAST_SAVING_METERS ? shortest : manual;
+  const unvisited = saving > SAME_LENGTH_METERS ? shortest : manual;
   let next = 0;
   const stopIds = stops.map(stop => (stop.visitedAt ? stop.saleId : unvisited[next++].id));
 

@@ -33,8 +33,7 @@ export const starStop = (
   { saleOf }: PlanContext,
 ): PlannedRoute => {
   const stop = stopOrBlank(route, saleId);
-  const isRepeat = tappedAt === stop.starSetAt && stop.status !== 'unstarred';
-  if (tappedAt < stop.starSetAt || isRepeat) {
+  if (tappedAt < stop.starSetAt) {
     return route;
   }
   if (!saleOf(saleId)) {

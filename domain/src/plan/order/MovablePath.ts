@@ -1,38 +1,19 @@
-import { metersBetween, type Point } from '../rules/geo';
+import { type LegTable, SAME_LENGTH_METERS } from './legs';
 
 const LONGEST_MOVED_RUN = 3;
-const LEAST_GAIN_METERS = 1e-6;
 
-/**
- * An open path that shortens itself by 2-opt and Or-opt moves.
- *
- * Node 0 is the start and nodes 1 to n are the stops. Node n + 1 closes the path at no distance
- * from any other, so that the last stop needs no special case. Leg i joins places i and i + 1.
- */
-export class PathSearch {
+/** A path that shortens itself by 2-opt and Or-opt moves. Leg i joins places i and i + 1. */
+export class MovablePath {
   /** The node at each place. */
-  readonly nodes: Int32Array;
-  private readonly meters: Float64Array[];
+  nodes: number[];
   private readonly lastStop: number;
   /** The nodes beside a new leg. Only their legs are worth another look. */
   private readonly unsettled: Uint8Array;
 
-  constructor(start: Point, stops: readonly Point[]) {
-    const points = [start, ...stops, null];
-    this.meters = points.map(from =>
-      Float64Array.from(points, to => (from && to ? metersBetween(from, to) : 0)),
-    );
-    this.nodes = Int32Array.from(points.keys());
-    this.lastStop = stops.length;
-    this.unsettled = new Uint8Array(points.length).fill(1);
-  }
-
-  length(): number {
-    let sum = 0;
-    for (let leg = 0; leg <= this.lastStop; leg++) {
-      sum += this.meters[this.nodes[leg]][this.nodes[leg + 1]];
-    }
-    return sum;
+  constructor(private readonly meters: LegTable) {
+    this.nodes = [...meters.keys()];
+    this.lastStop = meters.length - 2;
+    this.unsettled = new Uint8Array(meters.length).fill(1);
   }
 
   /** Reverses the stops from one place to another, both included. */
@@ -72,7 +53,7 @@ export class PathSearch {
     const { nodes, meters } = this;
     const fromTail = meters[nodes[leg]];
     const fromHead = meters[nodes[leg + 1]];
-    const freed = fromTail[nodes[leg + 1]] - LEAST_GAIN_METERS;
+    const freed = fromTail[nodes[leg + 1]] - SAME_LENGTH_METERS;
     for (let other = 0; other <= this.lastStop; other++) {
       const tail = nodes[other];
       const head = nodes[other + 1];
@@ -103,7 +84,7 @@ export class PathSearch {
     const fromLast = meters[nodes[to]];
     const before = nodes[from - 1];
     const after = nodes[to + 1];
-    const freed = fromFirst[before] + fromLast[after] - meters[before][after] - LEAST_GAIN_METERS;
+    const freed = fromFirst[before] + fromLast[after] - meters[before][after] - SAME_LENGTH_METERS;
     for (let leg = 0; freed > 0 && leg <= this.lastStop; leg++) {
       if (leg >= from - 1 && leg <= to) {
         continue;
