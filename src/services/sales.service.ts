@@ -1,8 +1,12 @@
-import type { GeocodeResult, OwnSale, Place, Sale, SaleTap } from '@saturhaul/domain';
+import type { GeocodeResult, OwnSale, Place, Sale, SaleSearch, SaleTap, SearchResult } from '@saturhaul/domain';
 import { backend } from './backend.service';
 
 export const salesService = backend.injectEndpoints({
   endpoints: build => ({
+    search: build.query<SearchResult, SaleSearch>({
+      query: params => ({ url: '/sales', params }),
+      providesTags: ['Sales'],
+    }),
     sale: build.query<Sale | OwnSale, string>({
       query: id => ({ url: `/sales/${id}` }),
       providesTags: ['Sales'],
@@ -32,6 +36,7 @@ export const salesService = backend.injectEndpoints({
 });
 
 export const {
+  useSearchQuery,
   useSaleQuery,
   useOwnSalesQuery,
   useStreetViewQuery,

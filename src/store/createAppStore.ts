@@ -8,6 +8,7 @@ import type { Unsubscribe } from '../types/listener.types';
 import type { AppDispatch, RootState, Services } from '../types/store.types';
 import { correctClock, runClock } from './clock/clock.thunks';
 import { listenForHunts } from './hunts';
+import { listenForKeywords } from './keywords/keywords.listeners';
 import { listenForLayers } from './layers/layers.listeners';
 import { listenForLocation } from './location/location.listeners';
 import { appStarted } from './phone/phone.slice';
@@ -35,6 +36,7 @@ const LISTENERS = [
   listenForPremium,
   listenForLayers,
   listenForLocation,
+  listenForKeywords,
   listenForPlan,
   listenForHunts,
   listenForUnlisted,

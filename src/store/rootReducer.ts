@@ -3,6 +3,7 @@ import type { Device } from '../device/device';
 import { backend } from '../services/backend.service';
 import { clockSlice, type ClockState } from './clock/clock.slice';
 import { createHuntsReducer, type HuntsState } from './hunts';
+import { keywordsSlice, type KeywordsState } from './keywords/keywords.slice';
 import { layersSlice, type LayersState } from './layers/layers.slice';
 import { locationSlice, type LocationState } from './location/location.slice';
 import { persisted } from './persisted';
@@ -11,6 +12,7 @@ import { createPlanReducer, type PlanState } from './plan';
 import { paymentsSlice, type PaymentsState } from './premium/payments.slice';
 import { purchaseSlice, type PurchaseState } from './premium/purchase.slice';
 import { filtersSlice, type FiltersState } from './search/filters.slice';
+import { keepNearest, resultsSlice, type ResultsState } from './search/results.slice';
 import { createSellingReducer, type SellingState } from './selling';
 import { sessionSlice, type SessionState } from './session/session.slice';
 import { signInPromptSlice, type SignInPromptState } from './session/signInPrompt.slice';
@@ -23,6 +25,8 @@ export interface RootState {
   layers: LayersState;
   location: LocationState;
   filters: FiltersState;
+  results: ResultsState;
+  keywords: KeywordsState;
   plan: PlanState;
   hunts: HuntsState;
   selling: SellingState;
@@ -46,6 +50,8 @@ export const createRootReducer = (device: Device): Reducer<RootState> => {
     filters: persisted('filters', storage, filtersSlice.reducer, {
       whitelist: ['date', 'radiusMi'],
     }),
+    results: persisted('results', storage, resultsSlice.reducer, { transforms: [keepNearest] }),
+    keywords: persisted('keywords', storage, keywordsSlice.reducer),
     plan: createPlanReducer(device),
     hunts: createHuntsReducer(device),
     selling: createSellingReducer(device),

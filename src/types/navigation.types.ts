@@ -13,7 +13,8 @@ export type TabParams = {
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  SaleDetail: { saleId: string };
+  /** `date` is the route that the sale was opened from, which its star then belongs to. */
+  SaleDetail: { saleId: string; date?: string };
   Keywords: undefined;
   Driving: { date: string };
   SharedRoute: { token: string };

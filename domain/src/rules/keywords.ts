@@ -1,5 +1,6 @@
 import type { KeywordColor } from '../shapes/keyword';
 import type { Sale } from '../shapes/sale';
+import { MAX_KEYWORDS } from './limits';
 
 type SaleText = Pick<Sale, 'title' | 'description'>;
 
@@ -31,4 +32,21 @@ export const keywordMatcher = (
     const text = searchableText(sale);
     return keywords.find((_, index) => text.includes(folded[index]));
   };
+};
+
+export const findKeyword = (list: readonly KeywordColor[], keyword: string): KeywordColor | undefined =>
+  list.find(entry => foldText(entry.keyword) === foldText(keyword));
+
+/** Joins what this device and another did to the list that both started from, in this one's order. */
+export const mergeKeywords = (
+  base: readonly KeywordColor[],
+  mine: readonly KeywordColor[],
+  theirs: readonly KeywordColor[],
+): KeywordColor[] => {
+  const kept = mine.flatMap(entry => {
+    const untouched = findKeyword(base, entry.keyword)?.color === entry.color;
+    return untouched ? findKeyword(theirs, entry.keyword) ?? [] : entry;
+  });
+  const added = theirs.filter(({ keyword }) => !findKeyword(base, keyword) && !findKeyword(mine, keyword));
+  return [...kept, ...added].slice(0, MAX_KEYWORDS);
 };

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useDevice } from '../../device/DeviceContext';
 import type { MapPadding, MapSurfaceProps } from '../../device/map';
@@ -16,6 +16,8 @@ interface Props extends Omit<MapSurfaceProps, 'layers' | 'padding' | 'interactiv
   fromAbove?: boolean;
   /** For a map that reaches the top of the screen. */
   underStatusBar?: boolean;
+  /** Banners to stack above the traffic legend. */
+  remarks?: ReactNode;
   /** Fills its parent by default. */
   style?: StyleProp<ViewStyle>;
 }
@@ -29,6 +31,7 @@ export const MapCanvas = ({
   still,
   fromAbove,
   underStatusBar,
+  remarks,
   style,
   ...surface
 }: Props): ReactElement => {
@@ -47,7 +50,8 @@ export const MapCanvas = ({
         showsUser={located && !still}
       />
       <View style={[styles.remarks, { top: top + space.md, left: left + space.md }]}>
-        <LayerRemarks layers={layers} />
+        {remarks}
+<LayerRemarks layers={layers} />
       </View>
       {underStatusBar && <StatusBarBacking />}
     </View>
@@ -61,6 +65,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: CONTROL_COLUMN_WIDTH,
     alignItems: 'flex-start',
-    pointerEvents: 'none',
+    gap: space.sm,
+ pointerEvents: 'box-none',
   },
 });

@@ -22,7 +22,7 @@ export const You = (): ReactElement => {
         />
         <Row
           icon="palette-outline"
-          label={t('account.you.keywords')}
+          label={t('finding.keywords.title')}
           hint={t('account.you.keywordsHint')}
           onPress={() => navigation.navigate('Keywords')}
         />

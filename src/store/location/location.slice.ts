@@ -44,6 +44,7 @@ export const locationSlice = createSlice({
     },
     postalPlaceChosen: (state, { payload }: PayloadAction<Place>) => {
       state.postalPlace = payload;
+      state.position = null;
     },
   },
 });

@@ -17,14 +17,16 @@ export interface FiltersState {
   /** Null is where the user is. */
   place: SearchPlace | null;
   radiusMi: number;
-  keyword: string;
+  typedKeyword: string;
+  showHidden: boolean;
 }
 
 const initialState: FiltersState = {
   date: null,
   place: null,
   radiusMi: FREE_LIMITS.radiusMi,
-  keyword: '',
+  typedKeyword: '',
+  showHidden: false,
 };
 
 export const filtersSlice = createSlice({
@@ -40,6 +42,8 @@ export const filtersSlice = createSlice({
 });
 
 export const { filtersChanged } = filtersSlice.actions;
+
+export const selectKeyword = (state: RootState): string => state.filters.typedKeyword.trim();
 
 export const selectSearchPlace = (state: RootState): SearchPlace | null =>
   selectIsPremium(state) ? state.filters.place : null;

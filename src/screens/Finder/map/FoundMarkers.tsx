@@ -1,0 +1,57 @@
+import type { Sale } from '@saturhaul/domain';
+import { type ReactNode, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { SaleMarker } from '../../../components/map/SaleMarker';
+import type { MapRegion } from '../../../device/map';
+import { useStableCallback } from '../../../libs/hooks/useStableCallback';
+import { useAppSelector } from '../../../store/hooks';
+import { selectKeywordOf } from '../../../store/search/markerColor.selectors';
+import { selectBrowsedStops, selectMappedSales } from '../../../store/search/results.selectors';
+import { indexSales, spotsInView } from './cluster.utils';
+import { ClusterMarker } from './ClusterMarker';
+
+interface Props {
+  region: MapRegion;
+  selected: Sale | undefined;
+  onSalePress(saleId: string): void;
+  onClusterPress(sales: Sale[]): void;
+}
+
+export const FoundMarkers = ({ region, selected, onSalePress, onClusterPress }: Props): ReactNode => {
+  const { width } = useWindowDimensions();
+  const sales = useAppSelector(selectMappedSales);
+  const stops = useAppSelector(selectBrowsedStops);
+  const keywordOf = useAppSelector(selectKeywordOf);
+  const index = useMemo(() => indexSales(sales), [sales]);
+
+  const { apart, spots } = useMemo(() => {
+    const neverClustered = [...stops.map(stop => stop.sale), ...(selected ? [selected] : [])];
+    const byId = new Map(neverClustered.map(sale => [sale.id, sale]));
+    return { apart: [...byId.values()], spots: spotsInView(index, region, width, new Set(byId.keys())) };
+  }, [index, region, width, stops, selected]);
+
+  const pressSale = useStableCallback(onSalePress);
+  const pressCluster = useStableCallback((key: string) => {
+    const spot = spots.find(candidate => candidate.key === key);
+    if (spot) {
+      onClusterPress(spot.sales);
+    }
+  });
+
+  // In a fixed order, since Android's map redraws a marker that moves among its siblings.
+  const singles = [...apart, ...spots.flatMap(spot => (spot.sales.length === 1 ? spot.sales : []))].sort((one, other) => (one.id < other.id ? -1 : 1));
+
+  return (
+    <>
+      {spots
+        .filter(spot => spot.sales.length > 1)
+        .map(({ key, lat, lng, sales: members }) => (
+          <ClusterMarker key={key} spotKey={key} lat={lat} lng={lng} count={members.length} {...members.map(sale => keywordOf(sale)).find(Boolean)} onPress={pressCluster} />
+        ))}
+      {singles.map(sale => {
+        const stop = stops.find(candidate => candidate.sale.id === sale.id);
+        return <SaleMarker key={sale.id} sale={sale} stopNumber={stop?.number} visited={stop?.visited} selected={sale.id === selected?.id} onPress={pressSale} />;
+      })}
+    </>
+  );
+};
