@@ -1,4 +1,4 @@
-import type { GeocodeResult, OwnSale, Place, Sale, SaleSearch, SaleTap, SearchResult } from '@saturhaul/domain';
+import type { GeocodeResult, OwnSale, Place, Point, Sale, SaleSearch, SaleTap, SearchResult } from '@saturhaul/domain';
 import { backend } from './backend.service';
 
 export const salesService = backend.injectEndpoints({
@@ -28,8 +28,8 @@ export const salesService = backend.injectEndpoints({
         quiet: true,
       }),
     }),
-    geocode: build.query<Place[], string>({
-      query: q => ({ url: '/geocode', params: { q } }),
+    geocode: build.query<Place[], { q: string; near?: Point | null }>({
+      query: ({ q, near }) => ({ url: '/geocode', params: { q, lat: near?.lat, lng: near?.lng } }),
       transformResponse: ({ places }: GeocodeResult) => places,
     }),
   }),

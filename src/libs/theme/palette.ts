@@ -12,7 +12,7 @@ const light = {
   accentText: '#B45309',
   accentTint: '#FFF5E6',
   error: '#C0301F',
-  errorTint: '#FDEEEC',
+  errorTint: '#FEF2F0',
   scrim: 'rgba(0, 0, 0, 0.6)',
   onScrim: '#FFFFFF',
 };

@@ -6,6 +6,8 @@ import { Row } from '../../../components/Row';
 import { TextField } from '../../../components/TextField';
 import { useAttempt } from '../../../libs/hooks/useAttempt';
 import { useLazyGeocodeQuery } from '../../../services/sales.service';
+import { useAppSelector } from '../../../store/hooks';
+import { selectOrigin } from '../../../store/location/location.slice';
 
 interface Props {
   label: string;
@@ -16,12 +18,13 @@ interface Props {
 export const PlaceForm = ({ label, locked, onPlace }: Props): ReactElement => {
   const { t } = useTranslation();
   const [geocode] = useLazyGeocodeQuery();
+  const near = useAppSelector(selectOrigin);
   const [text, setText] = useState('');
   const [namesakes, setNamesakes] = useState<Place[]>([]);
   const { attempt, refuse, busy, problem } = useAttempt();
 
   const lookUp = async (q: string): Promise<void> => {
-    const places = await geocode(q).unwrap();
+    const places = await geocode({ q, near }).unwrap();
     const best = places.filter(place => place.precision === places[0].precision);
     setNamesakes(best.length > 1 ? best : []);
     if (best.length === 0) {
