@@ -69,11 +69,11 @@ for (const [name, start] of Object.entries(SERVERS)) {
     });
 
     it('signs in by link and out again', async () => {
-      assert.equal(refusal(await guest.get('/me')), '401 sign_in_required');
+      assert.equal(refusal(await guest.get('/me')), '401 unauthorized');
       const shopper = await signIn();
       assert.deepEqual(shaped(domain.userSchema, await shopper.get('/me')), shopper.user);
       await shopper.delete('/auth/session');
-      assert.equal(refusal(await shopper.get('/sales', { params: CHICAGO })), '401 sign_in_required');
+      assert.equal(refusal(await shopper.get('/sales', { params: CHICAGO })), '401 unauthorized');
     });
 
     it('creates, edits and deletes a sale for its owner alone', async () => {
@@ -109,7 +109,7 @@ for (const [name, start] of Object.entries(SERVERS)) {
     it('keeps marks and a route, and optimizes it', async () => {
       const [seller, shopper] = [await signIn(), await signIn()];
       const [near, far] = [await postSale(seller, { lat: 41.91 }), await postSale(seller, { lat: 41.95 })];
-      assert.equal(refusal(await guest.put(`/marks/${far.id}`, { starred: true })), '401 sign_in_required');
+      assert.equal(refusal(await guest.put(`/marks/${far.id}`, { starred: true })), '401 unauthorized');
       assert.ok(shaped(domain.userSaleMarkSchema, await shopper.put(`/marks/${far.id}`, { starred: true })).starred);
       await shopper.put(`/routes/${TODAY}`, { stopIds: [far.id, near.id] });
       assert.deepEqual(shaped(domain.routeSchema, await shopper.get(`/routes/${TODAY}`)).stopIds, [far.id, near.id]);

@@ -18,14 +18,14 @@ export const createMemoryAccounts = (now: () => number) => {
     mailTo: (email: string) => mails.get(email)!,
     setPremium: (email: string, until: number) => users.set(email, { ...userAt(email), premiumUntil: toIso(until) }),
     sendMail: (email: string) => mails.set(email, { token: randomUUID(), code: String(482_910 + mails.size) }),
-    userOf: (token: string) => userAt(emailOfSession.get(token) ?? refuse(401, 'sign_in_required')),
+    userOf: (token: string) => userAt(emailOfSession.get(token) ?? refuse(401, 'unauthorized')),
     endSession: (token: string) => emailOfSession.delete(token),
 
     openSession(request: SessionRequest) {
       const [email] =
         [...mails].find(([to, mail]) =>
           'code' in request ? request.email === to && request.code === mail.code : 'token' in request && request.token === mail.token,
-        ) ?? refuse(401, 'sign_in_failed');
+        ) ?? refuse(400, 'code' in request ? 'invalid_code' : 'invalid_link');
       const token = randomUUID();
       mails.delete(email);
       emailOfSession.set(token, email);

@@ -20,7 +20,7 @@ export const createMemoryServer = (now: () => number) => {
     const body = data && JSON.parse(data);
     const key = PATH_PARAMETER.exec(url)?.[0] ?? '';
 
-    const me = () => user ?? refuse(401, 'sign_in_required');
+    const me = () => user ?? refuse(401, 'unauthorized');
     const subscriber = () => (me().premium ? me() : refuse(402, 'premium_required'));
     const sale = () => sales.view(key, viewer) ?? refuse(404, 'not_found');
     const ownSale = () => (me().id === sale().ownerId ? sale() : refuse(403, 'forbidden'));
