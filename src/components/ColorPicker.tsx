@@ -31,7 +31,15 @@ export const ColorPicker = ({ label, color: chosen, onPick }: Props): ReactEleme
         const locked = !premium && !isFreeColor(color);
         const lockIcon = locked ? 'lock' : undefined;
         return (
-          <Tappable key={name} role="radio" aria-checked={color === chosen} label={t(`common.colors.${name}`)} locked={locked} onPress={() => pick(color)} style={styles.cell}>
+          <Tappable
+            key={name}
+            role="radio"
+            aria-checked={color === chosen}
+            label={t(`common.colors.${name}`)}
+            locked={locked}
+            onPress={() => pick(color)}
+            style={styles.cell}
+          >
             <ColorSwatch color={color} icon={color === chosen ? 'check-bold' : lockIcon} />
           </Tappable>
         );

@@ -13,7 +13,10 @@ const SaleCardView = ({ sale }: { sale: Sale }): ReactElement => {
   const navigation = useNavigation();
   return (
     <View style={styles.card}>
-      <Tappable onPress={() => navigation.navigate('SaleDetail', { saleId: sale.id })} style={styles.opener}>
+      <Tappable
+        onPress={() => navigation.navigate('SaleDetail', { saleId: sale.id })}
+        style={styles.opener}
+      >
         <SaleCover sale={sale} style={styles.photo} />
         <View style={styles.words}>
           <SaleSummary sale={sale} />
@@ -27,7 +30,12 @@ const SaleCardView = ({ sale }: { sale: Sale }): ReactElement => {
 export const SaleCard = memo(SaleCardView);
 
 const useStyles = themedStyles(colors => ({
-  card: { flexGrow: 1, overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.card },
+  card: {
+    flexGrow: 1,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
   opener: { flexGrow: 1 },
   photo: { width: '100%', aspectRatio: 4 / 3, maxHeight: 190 },
   words: { gap: 1, padding: 10 },

@@ -10,8 +10,8 @@ import { iconOfSale } from './kindIcons';
 import { Photo } from './Photo';
 
 interface Props {
- sale: Sale;
- style: StyleProp<ViewStyle>;
+  sale: Sale;
+  style: StyleProp<ViewStyle>;
 }
 
 /** The cover's thumbnail with the start-time tag. */
@@ -22,14 +22,30 @@ export const SaleCover = ({ sale, style }: Props): ReactElement => {
   const [cover] = sale.photoUrls;
   const ended = sale.status === 'ended';
   return (
-<View><Photo url={cover && thumbnailOf(cover)} icon={iconOfSale(sale)} style={style} />
-    <AppText variant="tag" tone={ended ? 'onMain' : 'onAccent'} maxFontSizeMultiplier={1.3} style={[styles.tag, ended && styles.ended]}>
-      {ended ? t('finding.ended') : formatClockTime(start)}
-    </AppText></View>
+    <View>
+      <Photo url={cover && thumbnailOf(cover)} icon={iconOfSale(sale)} style={style} />
+      <AppText
+        variant="tag"
+        tone={ended ? 'onMain' : 'onAccent'}
+        maxFontSizeMultiplier={1.3}
+        style={[styles.tag, ended && styles.ended]}
+      >
+        {ended ? t('finding.ended') : formatClockTime(start)}
+      </AppText>
+    </View>
   );
 };
 
 const useStyles = themedStyles(colors => ({
-  tag: { position: 'absolute', left: 6, bottom: 6, overflow: 'hidden', paddingHorizontal: space.sm, paddingVertical: 3, borderRadius: radius.thumbnail, backgroundColor: colors.accent },
+  tag: {
+    position: 'absolute',
+    left: 6,
+    bottom: 6,
+    overflow: 'hidden',
+    paddingHorizontal: space.sm,
+    paddingVertical: 3,
+    borderRadius: radius.thumbnail,
+    backgroundColor: colors.accent,
+  },
   ended: { backgroundColor: colors.main },
 }));

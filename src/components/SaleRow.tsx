@@ -19,8 +19,11 @@ const SaleRowView = ({ sale, end }: Props): ReactElement => {
   const navigation = useNavigation();
   return (
     <View style={styles.row}>
-      <Tappable onPress={() => navigation.navigate('SaleDetail', { saleId: sale.id })} style={styles.opener}>
-<SaleCover sale={sale} style={styles.photo} />
+      <Tappable
+        onPress={() => navigation.navigate('SaleDetail', { saleId: sale.id })}
+        style={styles.opener}
+      >
+        <SaleCover sale={sale} style={styles.photo} />
         <View style={styles.words}>
           <SaleSummary sale={sale} />
         </View>

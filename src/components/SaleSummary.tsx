@@ -17,7 +17,11 @@ export const SaleKindLine = ({ sale }: { sale: Sale }): ReactElement => {
   const center = useAppSelector(selectSearchCenter);
   const color = useAppSelector(state => selectMarkerColor(state, sale));
   const keyword = useAppSelector(state => selectKeywordOf(state)(sale)?.keyword);
-  const facts = [center && formatMiles(metersBetween(center, sale)), formatKind(sale), keyword && t('finding.quoted', { keyword })];
+  const facts = [
+    center && formatMiles(metersBetween(center, sale)),
+    formatKind(sale),
+    keyword && t('finding.quoted', { keyword }),
+  ];
   return (
     <View style={styles.line}>
       <View style={[styles.dot, { backgroundColor: swatchOf(color).fill }]} />
@@ -51,6 +55,12 @@ export const SaleSummary = ({ sale }: { sale: Sale }): ReactElement => {
 
 const useStyles = themedStyles(colors => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  dot: { width: 12, height: 12, borderRadius: radius.pill, borderWidth: 1, borderColor: colors.outline },
+  dot: {
+    width: 12,
+    height: 12,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
   facts: { flexShrink: 1 },
 }));

@@ -11,5 +11,13 @@ interface Props {
 
 export const StarButton = ({ sale, style }: Props): ReactElement => {
   const { starred, label, toggle } = useStar(sale);
-  return <IconButton icon={starred ? 'star' : 'star-outline'} tone={starred ? 'accent' : 'text'} label={label} onPress={toggle} style={style} />;
+  return (
+    <IconButton
+      icon={starred ? 'star' : 'star-outline'}
+      tone={starred ? 'accent' : 'text'}
+      label={label}
+      onPress={toggle}
+      style={style}
+    />
+  );
 };

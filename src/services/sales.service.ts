@@ -1,4 +1,13 @@
-import type { GeocodeResult, OwnSale, Place, Point, Sale, SaleSearch, SaleTap, SearchResult } from '@saturhaul/domain';
+import type {
+  GeocodeResult,
+  OwnSale,
+  Place,
+  Point,
+  Sale,
+  SaleSearch,
+  SaleTap,
+  SearchResult,
+} from '@saturhaul/domain';
 import { backend } from './backend.service';
 
 export const salesService = backend.injectEndpoints({

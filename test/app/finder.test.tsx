@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HERE, openApp, press, SHOPPER, TODAY } from './support/openApp';
 
-const markerLabels = () => screen.queryAllByTestId('marker').map(marker => marker.props.accessibilityLabel);
+const markerLabels = () =>
+  screen.queryAllByTestId('marker').map(marker => marker.props.accessibilityLabel);
 const nearby = (step: number) => ({ lat: HERE.lat + step * 0.004 });
 
 /** A dense grid, with one sale that stands clear of it. */
@@ -52,8 +53,12 @@ test('switching layers keeps the card, fetches nothing and re-renders no marker'
 test('a slow earlier search never replaces a later one', async () => {
   let answerSlowSearch;
   await openApp({
-    sales: [{ title: 'Today only' }, { title: 'Tomorrow only', days: [{ date: '2027-06-13', start: '08:00', end: '12:00' }] }],
-    beforeAnswer: ({ params }) => params?.date === TODAY && new Promise(resolve => (answerSlowSearch = resolve)),
+    sales: [
+      { title: 'Today only' },
+      { title: 'Tomorrow only', days: [{ date: '2027-06-13', start: '08:00', end: '12:00' }] },
+    ],
+    beforeAnswer: ({ params }) =>
+      params?.date === TODAY && new Promise(resolve => (answerSlowSearch = resolve)),
   });
   await press('Day: Today');
   await press('Tomorrow', 'radio');
@@ -73,11 +78,16 @@ test("a guest's star lands after signing in with the typed code", async () => {
 
   fireEvent.changeText(await screen.findByLabelText('E-mail address'), ' Shopper@Example.com ');
   await press('Send sign-in link');
-  fireEvent.changeText(await screen.findByLabelText('Sign-in code'), app.server.accounts.mailTo(SHOPPER).code);
+  fireEvent.changeText(
+    await screen.findByLabelText('Sign-in code'),
+    app.server.accounts.mailTo(SHOPPER).code,
+  );
   await press('Continue');
 
   expect(await screen.findByRole('button', { name: /^Stop 1: Records/ })).toBeOnTheScreen();
-  await waitFor(() => expect(app.calls.filter(call => call.startsWith('put /marks'))).toHaveLength(1));
+  await waitFor(() =>
+    expect(app.calls.filter(call => call.startsWith('put /marks'))).toHaveLength(1),
+  );
 });
 
 test('the list sorts by distance or start time', async () => {

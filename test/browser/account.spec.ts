@@ -1,9 +1,13 @@
 import { button, openSettings, openTab, requestSignInMail, tap, text } from './steps';
 import { expect, test } from './support';
 
-const sessionCount = async backend => (await backend.db.selectFrom('sessions').selectAll().execute()).length;
+const sessionCount = async backend =>
+  (await backend.db.selectFrom('sessions').selectAll().execute()).length;
 
-test('signs in with the typed code, and signing out offline ends the session later', async ({ backend, openPhone }) => {
+test('signs in with the typed code, and signing out offline ends the session later', async ({
+  backend,
+  openPhone,
+}) => {
   const phone = await openPhone();
   await openSettings(phone);
   await tap(phone, 'Sign in', 'Send sign-in link');
@@ -33,7 +37,10 @@ test('signs in with the typed code, and signing out offline ends the session lat
   await expect.poll(() => sessionCount(backend)).toBe(0);
 });
 
-test("a spent link says so, and another's link asks before switching accounts", async ({ backend, openPhone }) => {
+test("a spent link says so, and another's link asks before switching accounts", async ({
+  backend,
+  openPhone,
+}) => {
   const phone = await openPhone({ link: `${backend.url}/sign-in?token=spent` });
   await expect(phone.page.getByRole('alert')).toContainText('link');
   await phone.openLink((await requestSignInMail(phone, backend, 'first@example.com')).link);
@@ -67,7 +74,10 @@ test.describe('without a provider', () => {
   });
 });
 
-test('deleting the account removes its sales from the map and the server', async ({ backend, openPhone }) => {
+test('deleting the account removes its sales from the map and the server', async ({
+  backend,
+  openPhone,
+}) => {
   const account = await backend.signIn();
   const sale = await account.postSale();
   const phone = await openPhone({ account });

@@ -1,10 +1,15 @@
 import { button, locked, openTab, radio, sheet, signInByLink, tap, text } from './steps';
 import { at, CHICAGO, expect, saleDay, test, TODAY, TOMORROW } from './support';
 
-const near = (north: number, east = 0) => ({ lat: CHICAGO.lat + north / 1000, lng: CHICAGO.lng + east / 1000 });
+const near = (north: number, east = 0) => ({
+  lat: CHICAGO.lat + north / 1000,
+  lng: CHICAGO.lng + east / 1000,
+});
 const EMPTY = 'No sales match. Widen radius or date.';
 
-test('acceptance check 1: a fresh install shows the empty banner and no markers', async ({ openPhone }) => {
+test('acceptance check 1: a fresh install shows the empty banner and no markers', async ({
+  openPhone,
+}) => {
   const phone = await openPhone({ location: 'unasked' });
   await expect(text(phone, EMPTY)).toBeVisible();
   await expect(phone.map).toBeVisible();
@@ -13,7 +18,10 @@ test('acceptance check 1: a fresh install shows the empty banner and no markers'
   await expect(phone.page.getByRole('heading', { name: EMPTY })).toBeVisible();
 });
 
-test('acceptance check 6: the keyword "crib" recolors sales that mention "Crib"', async ({ backend, openPhone }) => {
+test('acceptance check 6: the keyword "crib" recolors sales that mention "Crib"', async ({
+  backend,
+  openPhone,
+}) => {
   const seller = await backend.signIn();
   await seller.postSale({ title: 'Baby things', description: 'Oak Crib', ...near(8) });
   await seller.postSale({ title: 'Tools', ...near(-8) });
@@ -29,7 +37,10 @@ test('acceptance check 6: the keyword "crib" recolors sales that mention "Crib"'
   await tap(phone, 'Back');
 
   const recolored = phone.marker('Baby things, Garage sale, Yellow marker');
-  await expect(recolored.locator('[style*="background-color"]')).toHaveCSS('background-color', 'rgb(255, 221, 51)');
+  await expect(recolored.locator('[style*="background-color"]')).toHaveCSS(
+    'background-color',
+    'rgb(255, 221, 51)',
+  );
   await expect(phone.marker('Tools, Garage sale, Blue marker')).toBeVisible();
   await expect(phone.marker('2 sales, with a match for crib')).toBeVisible();
 
@@ -37,7 +48,10 @@ test('acceptance check 6: the keyword "crib" recolors sales that mention "Crib"'
   await expect(phone.marker('Baby things, Garage sale, Blue marker')).toBeVisible();
 });
 
-test('acceptance check 7: a date three days ahead is locked for a free account', async ({ backend, openPhone }) => {
+test('acceptance check 7: a date three days ahead is locked for a free account', async ({
+  backend,
+  openPhone,
+}) => {
   await (await backend.signIn()).postSale({ title: 'Tuesday sale', days: [saleDay('2027-06-15')] });
   const phone = await openPhone({ account: await backend.signIn() });
   await tap(phone, 'Day: Today');
@@ -52,7 +66,10 @@ test('acceptance check 7: a date three days ahead is locked for a free account',
   await expect(phone.marker('Tuesday sale')).toBeVisible();
 });
 
-test('a new user browses, signs in, stars six sales, optimizes, navigates and checks off', async ({ backend, openPhone }) => {
+test('a new user browses, signs in, stars six sales, optimizes, navigates and checks off', async ({
+  backend,
+  openPhone,
+}) => {
   const seller = await backend.signIn();
   const places = [12, 2, 10, 4, 8, 6];
   for (const north of places) {
@@ -69,8 +86,12 @@ test('a new user browses, signs in, stars six sales, optimizes, navigates and ch
   await expect(phone.marker('Stop 1: Sale 2,')).toBeVisible();
   await tap(phone, 'Navigate next');
   await phone.page.getByRole('dialog').getByText('Waze').click();
-  await expect.poll(phone.opened).toEqual([expect.stringContaining('https://waze.com/ul?ll=41.902')]);
-  await button(phone, /^Check off/).first().click();
+  await expect
+    .poll(phone.opened)
+    .toEqual([expect.stringContaining('https://waze.com/ul?ll=41.902')]);
+  await button(phone, /^Check off/)
+    .first()
+    .click();
   await expect(text(phone, '1/6')).toBeVisible();
 });
 
@@ -108,7 +129,10 @@ test('a subscriber searches from another town', async ({ backend, openPhone }) =
   await expect(text(phone, EMPTY)).toBeVisible();
 });
 
-test('with location denied it asks for a postal code, and remembers it', async ({ backend, openPhone }) => {
+test('with location denied it asks for a postal code, and remembers it', async ({
+  backend,
+  openPhone,
+}) => {
   await (await backend.signIn()).postSale({ title: 'Wicker Park' });
   const phone = await openPhone({ location: 'denied' });
   const postalCode = phone.page.getByRole('textbox', { name: 'Postal code' });
@@ -126,7 +150,10 @@ test('with location denied it asks for a postal code, and remembers it', async (
   await expect(button(phone, 'Location: Near me')).toBeVisible();
 });
 
-test('a cluster opens up, and two sales at one address are both reachable', async ({ backend, openPhone }) => {
+test('a cluster opens up, and two sales at one address are both reachable', async ({
+  backend,
+  openPhone,
+}) => {
   const seller = await backend.signIn();
   await seller.postSale({ title: 'Upstairs', ...near(3) });
   await seller.postSale({ title: 'Downstairs', ...near(3) });
@@ -146,8 +173,14 @@ test('a cluster opens up, and two sales at one address are both reachable', asyn
   await expect.poll(async () => (await phone.camera()).lngSpan).toBeGreaterThan(0.03);
 });
 
-test('offline after a restart it shows the saved sales, until they end', async ({ backend, clock, openPhone }) => {
-  await (await backend.signIn()).postSale({ title: 'Saved sale', days: [saleDay(TODAY, '08:00', '09:00')] });
+test('offline after a restart it shows the saved sales, until they end', async ({
+  backend,
+  clock,
+  openPhone,
+}) => {
+  await (
+    await backend.signIn()
+  ).postSale({ title: 'Saved sale', days: [saleDay(TODAY, '08:00', '09:00')] });
   const phone = await openPhone();
   await expect(phone.marker('Saved sale')).toBeVisible();
   await phone.set({ online: false });
@@ -165,24 +198,33 @@ test('offline after a restart it shows the saved sales, until they end', async (
 
 test('a failed search says so and can be tried again', async ({ backend, openPhone }) => {
   await (await backend.signIn()).postSale();
-  const phone = await openPhone({ beforeLaunch: ({ page }) => page.route('**/sales?*', route => route.fulfill({ status: 502 })) });
+  const phone = await openPhone({
+    beforeLaunch: ({ page }) => page.route('**/sales?*', route => route.fulfill({ status: 502 })),
+  });
   await expect(text(phone, "Couldn't search")).toBeVisible();
   await phone.page.unrouteAll();
   await tap(phone, 'Try again');
   await expect(phone.marker()).toHaveCount(1);
 });
 
-test("a subscriber's keywords are kept, and merge across devices", async ({ backend, openPhone }) => {
+test("a subscriber's keywords are kept, and merge across devices", async ({
+  backend,
+  openPhone,
+}) => {
   const account = await backend.signInPremium();
   await (await backend.signIn()).postSale({ title: 'Crib' });
   const [first, second] = [await openPhone({ account }), await openPhone({ account })];
   await second.set({ online: false });
-  for (const [phone, keyword] of [[first, 'crib'], [second, 'vinyl']] as const) {
+  for (const [phone, keyword] of [
+    [first, 'crib'],
+    [second, 'vinyl'],
+  ] as const) {
     await tap(phone, 'Keyword colors');
     await phone.page.getByRole('textbox', { name: 'Keyword' }).fill(keyword);
     await tap(phone, 'Add keyword');
   }
-  const saved = async () => (await account.ok('GET', '/keywords')).keywords.map(entry => entry.keyword);
+  const saved = async () =>
+    (await account.ok('GET', '/keywords')).keywords.map(entry => entry.keyword);
   await expect.poll(saved).toEqual(['crib']);
   await second.set({ online: true });
   await expect.poll(saved).toEqual(['vinyl', 'crib']);

@@ -1,6 +1,16 @@
 import { DAY_MS, MINUTE_MS } from '@saturhaul/domain';
 import { DROPPED, expectLayers, subscribe, trafficSwitch, turnOnBoth } from './layerSteps';
-import { button, locked, openSettings, openTab, radio, sheet, signInByLink, tap, text } from './steps';
+import {
+  button,
+  locked,
+  openSettings,
+  openTab,
+  radio,
+  sheet,
+  signInByLink,
+  tap,
+  text,
+} from './steps';
 import { expect, type Phone, test } from './support';
 
 /** From each launch on, collects every layer and lock that reaches the page. */
@@ -8,7 +18,9 @@ const recordFrames = async ({ page }: Phone) => {
   await page.addInitScript(() => {
     const seen = (window.seenInFrames = new Set());
     new MutationObserver(() => {
-      document.querySelectorAll<HTMLElement>('[data-base]').forEach(({ dataset }) => seen.add(`${dataset.base} ${dataset.traffic}`));
+      document
+        .querySelectorAll<HTMLElement>('[data-base]')
+        .forEach(({ dataset }) => seen.add(`${dataset.base} ${dataset.traffic}`));
       if (document.querySelector('[aria-label*="needs Premium"]')) {
         seen.add('lock');
       }
@@ -17,14 +29,20 @@ const recordFrames = async ({ page }: Phone) => {
   return () => page.evaluate(() => [...window.seenInFrames].sort());
 };
 
-test('all six combinations keep the camera and card and fetch nothing', async ({ backend, openPhone }) => {
+test('all six combinations keep the camera and card and fetch nothing', async ({
+  backend,
+  openPhone,
+}) => {
   await (await backend.signIn()).postSale({ title: 'Lamps' });
   const phone = await openPhone({ account: await subscribe(backend) });
   await phone.marker('Lamps').click();
   await phone.settle();
   const camera = await phone.camera();
   const requests: string[] = [];
-  phone.page.on('request', request => request.resourceType() === 'xhr' && requests.push(request.url()));
+  phone.page.on(
+    'request',
+    request => request.resourceType() === 'xhr' && requests.push(request.url()),
+  );
 
   await tap(phone, 'Map layers');
   for (const traffic of [true, false]) {
@@ -42,7 +60,10 @@ test('all six combinations keep the camera and card and fetch nothing', async ({
   expect(requests).toEqual([]);
 });
 
-test('Settings has the default style with the lock, and Automatic follows the system', async ({ backend, openPhone }) => {
+test('Settings has the default style with the lock, and Automatic follows the system', async ({
+  backend,
+  openPhone,
+}) => {
   const phone = await openPhone({ account: await backend.signIn(), colorScheme: 'dark' });
   await expectLayers(phone, 'night');
   await phone.page.emulateMedia({ colorScheme: 'light' });
@@ -57,7 +78,11 @@ test('Settings has the default style with the lock, and Automatic follows the sy
   await expectLayers(phone, 'night');
 });
 
-test('from a cold start a subscriber sees no lock, and an expired one no locked layer', async ({ backend, clock, openPhone }) => {
+test('from a cold start a subscriber sees no lock, and an expired one no locked layer', async ({
+  backend,
+  clock,
+  openPhone,
+}) => {
   const link = `saturhaul://s/${(await (await backend.signIn()).postSale()).id}`;
   const phone = await openPhone({ account: await subscribe(backend) });
   await turnOnBoth(phone);
@@ -87,19 +112,31 @@ test('editing the persisted store unlocks nothing', async ({ backend, openPhone 
   const subscriber = await openPhone({ account: await subscribe(backend) });
   await turnOnBoth(subscriber);
   await subscriber.settle();
-  const stolen = await subscriber.page.evaluate(() => Object.entries(localStorage).filter(([key]) => key.includes('persist:')));
+  const stolen = await subscriber.page.evaluate(() =>
+    Object.entries(localStorage).filter(([key]) => key.includes('persist:')),
+  );
 
   const phone = await openPhone({ account: await backend.signIn() });
   await phone.set({ online: false });
   await phone.page.goto('/health');
-  await phone.page.evaluate(entries => entries.forEach(([key, value]) => localStorage.setItem(key.replace('keychain:', 'storage:'), value)), stolen);
+  await phone.page.evaluate(
+    entries =>
+      entries.forEach(([key, value]) =>
+        localStorage.setItem(key.replace('keychain:', 'storage:'), value),
+      ),
+    stolen,
+  );
   const frames = await recordFrames(phone);
   await phone.restart();
   await expectLayers(phone, 'day');
   expect(await frames()).toEqual(['day false']);
 });
 
-test('offline, premium holds until its end, and setting the clock back does not revive it', async ({ backend, clock, openPhone }) => {
+test('offline, premium holds until its end, and setting the clock back does not revive it', async ({
+  backend,
+  clock,
+  openPhone,
+}) => {
   const account = await backend.signIn();
   const start = clock.now();
   await backend.setPremium(account.user.id, start + 30 * MINUTE_MS);
@@ -121,7 +158,11 @@ test('offline, premium holds until its end, and setting the clock back does not 
   await expect(text(phone, DROPPED)).toHaveCount(0, { timeout: 1 });
 });
 
-test("the server's time corrects a clock that runs years ahead", async ({ backend, clock, openPhone }) => {
+test("the server's time corrects a clock that runs years ahead", async ({
+  backend,
+  clock,
+  openPhone,
+}) => {
   await (await backend.signIn()).postSale();
   const phone = await openPhone({ account: await subscribe(backend) });
   await turnOnBoth(phone);
@@ -136,7 +177,10 @@ test("the server's time corrects a clock that runs years ahead", async ({ backen
 });
 
 for (const event of ['expire', 'refund'] as const) {
-  test(`when the store says "${event}" the map drops, and a renewal brings the choice back`, async ({ backend, openPhone }) => {
+  test(`when the store says "${event}" the map drops, and a renewal brings the choice back`, async ({
+    backend,
+    openPhone,
+  }) => {
     const phone = await openPhone({ account: await subscribe(backend), colorScheme: 'dark' });
     await turnOnBoth(phone);
     await phone.store.cause(event);
@@ -150,7 +194,10 @@ for (const event of ['expire', 'refund'] as const) {
   });
 }
 
-test('signing out and changing account drop the layers, and signing back in restores them', async ({ backend, openPhone }) => {
+test('signing out and changing account drop the layers, and signing back in restores them', async ({
+  backend,
+  openPhone,
+}) => {
   const account = await subscribe(backend);
   const phone = await openPhone({ account });
   await turnOnBoth(phone);
@@ -174,9 +221,15 @@ test('signing out and changing account drop the layers, and signing back in rest
   await expectLayers(phone, 'day');
 });
 
-test('"See it from above" carries the lock, then shows a close satellite view', async ({ backend, openPhone }) => {
+test('"See it from above" carries the lock, then shows a close satellite view', async ({
+  backend,
+  openPhone,
+}) => {
   const sale = await (await backend.signIn()).postSale();
-  const phone = await openPhone({ account: await backend.signIn(), link: `saturhaul://s/${sale.id}` });
+  const phone = await openPhone({
+    account: await backend.signIn(),
+    link: `saturhaul://s/${sale.id}`,
+  });
   await tap(phone, locked('See it from above'));
   await expect(sheet(phone, 'Check the parking first')).toBeVisible();
   await expectLayers(phone, 'day');
@@ -188,7 +241,10 @@ test('"See it from above" carries the lock, then shows a close satellite view', 
   await expectLayers(phone, 'day');
 });
 
-test("the Route map's traffic button carries the lock, then toggles in one tap", async ({ backend, openPhone }) => {
+test("the Route map's traffic button carries the lock, then toggles in one tap", async ({
+  backend,
+  openPhone,
+}) => {
   const account = await backend.signIn();
   const sale = await (await backend.signIn()).postSale({ lat: 41.91 });
   await account.ok('PUT', `/marks/${sale.id}`, { starred: true });

@@ -10,9 +10,15 @@ const expectOutcome = async (phone: Phone, title: string) => {
   await phone.expectAccessible();
 };
 
-test('a locked tap opens the offer, and a double tap buys once and turns the layer on', async ({ backend, openPhone }) => {
+test('a locked tap opens the offer, and a double tap buys once and turns the layer on', async ({
+  backend,
+  openPhone,
+}) => {
   const account = await backend.signIn();
-  const [phone, secondDevice] = [await openPhone({ account }), await openPhone({ account, platform: 'android' })];
+  const [phone, secondDevice] = [
+    await openPhone({ account }),
+    await openPhone({ account, platform: 'android' }),
+  ];
   await tapLockedSatellite(phone);
   const offer = sheet(phone, 'See sales from the sky');
   await expect(offer).toContainText('$19.99 / year');
@@ -27,7 +33,10 @@ test('a locked tap opens the offer, and a double tap buys once and turns the lay
     expect((await backend.guest.get(url)).status).toBe(200);
   }
 
-  await button(phone, 'Subscribe').evaluate((subscribeButton: HTMLElement) => [subscribeButton.click(), subscribeButton.click()]);
+  await button(phone, 'Subscribe').evaluate((subscribeButton: HTMLElement) => [
+    subscribeButton.click(),
+    subscribeButton.click(),
+  ]);
   await expectLayers(phone, 'satellite');
   await expect(radio(phone, 'Satellite')).toBeChecked();
   expect((await phone.store.state()).purchases).toBe(1);
@@ -38,7 +47,10 @@ test('a locked tap opens the offer, and a double tap buys once and turns the lay
   await expect(radio(secondDevice, 'Satellite')).toBeVisible();
 });
 
-test('a guest signs in on the way, and the layer still turns on', async ({ backend, openPhone }) => {
+test('a guest signs in on the way, and the layer still turns on', async ({
+  backend,
+  openPhone,
+}) => {
   const phone = await openPhone();
   await tapLockedSatellite(phone);
   await tap(phone, 'Subscribe', 'Back');
@@ -58,7 +70,10 @@ test('a guest who turns out to be a subscriber is not charged', async ({ backend
   expect((await phone.store.state()).purchases).toBe(0);
 });
 
-test('cancelled, declined, store unavailable and nothing to restore each have their state', async ({ backend, openPhone }) => {
+test('cancelled, declined, store unavailable and nothing to restore each have their state', async ({
+  backend,
+  openPhone,
+}) => {
   const phone = await openPhone({ account: await backend.signIn() });
   await phone.store.choose('storeUnavailable');
   await tapLockedSatellite(phone);
@@ -68,14 +83,22 @@ test('cancelled, declined, store unavailable and nothing to restore each have th
   await tap(phone, 'Try again', 'Restore purchase');
   await expectOutcome(phone, 'Nothing to restore');
 
-  for (const [outcome, title] of [['cancelled', 'Cancelled'], ['declined', 'Payment declined'], ['storeUnavailable', "The store isn't answering"]] as const) {
+  for (const [outcome, title] of [
+    ['cancelled', 'Cancelled'],
+    ['declined', 'Payment declined'],
+    ['storeUnavailable', "The store isn't answering"],
+  ] as const) {
     await phone.store.choose(outcome);
     await tap(phone, 'Subscribe');
     await expectOutcome(phone, title);
   }
 });
 
-test('a purchase that awaits approval turns the layer on once it is approved', async ({ backend, clock, openPhone }) => {
+test('a purchase that awaits approval turns the layer on once it is approved', async ({
+  backend,
+  clock,
+  openPhone,
+}) => {
   const phone = await openPhone({ account: await backend.signIn() });
   await phone.store.choose('awaitingApproval');
   await tapLockedSatellite(phone);
@@ -89,7 +112,10 @@ test('a purchase that awaits approval turns the layer on once it is approved', a
   await expectLayers(phone, 'satellite');
 });
 
-test('a receipt that the server never got is kept across restarts and sent again', async ({ backend, openPhone }) => {
+test('a receipt that the server never got is kept across restarts and sent again', async ({
+  backend,
+  openPhone,
+}) => {
   const account = await backend.signIn();
   const phone = await openPhone({ account });
   await phone.page.route('**/billing/receipt', route => route.abort());
@@ -122,7 +148,10 @@ test('restoring turns the layer on', async ({ backend, openPhone }) => {
 
 test("another account's subscription grants nothing", async ({ backend, openPhone }) => {
   const owner = await subscribe(backend);
-  const phone = await openPhone({ account: await backend.signIn(), storeAccount: owner.user.email });
+  const phone = await openPhone({
+    account: await backend.signIn(),
+    storeAccount: owner.user.email,
+  });
   await tapLockedSatellite(phone);
   await tap(phone, 'Restore purchase');
   await expectOutcome(phone, 'This subscription belongs to another account');
@@ -149,7 +178,10 @@ test("on Android the sheet says that buying isn't available", async ({ backend, 
   await expectLayers(phone, 'satellite');
 });
 
-test('Settings restores, buys, shows the end date and links to the store', async ({ backend, openPhone }) => {
+test('Settings restores, buys, shows the end date and links to the store', async ({
+  backend,
+  openPhone,
+}) => {
   const phone = await openPhone({ account: await backend.signIn() });
   await openSettings(phone);
   await tap(phone, 'Restore purchase');

@@ -11,7 +11,8 @@ const SERVERS = {
     const backend = await startBackend();
     return {
       http: { baseURL: backend.url, proxy: false as const },
-      linkToken: async email => new URL((await backend.mail.next(email)).links[0]).searchParams.get('token'),
+      linkToken: async email =>
+        new URL((await backend.mail.next(email)).links[0]).searchParams.get('token'),
       makePremium: user => backend.setPremium(user.id),
       close: backend.close,
     };
@@ -43,7 +44,8 @@ for (const [name, start] of Object.entries(SERVERS)) {
   describe(name, () => {
     let server;
     let guest;
-    const client = (headers = {}) => axios.create({ ...server.http, headers, validateStatus: () => true });
+    const client = (headers = {}) =>
+      axios.create({ ...server.http, headers, validateStatus: () => true });
     let accounts = 0;
 
     const signIn = async () => {
@@ -53,7 +55,8 @@ for (const [name, start] of Object.entries(SERVERS)) {
       const { token, user } = shaped(domain.sessionSchema, answer);
       return Object.assign(client({ Authorization: `Bearer ${token}` }), { user });
     };
-    const postSale = async (seller, fields = {}) => shaped(domain.ownSaleSchema, await seller.post('/sales', saleInput(fields)));
+    const postSale = async (seller, fields = {}) =>
+      shaped(domain.ownSaleSchema, await seller.post('/sales', saleInput(fields)));
 
     before(async () => {
       server = await start();
@@ -65,7 +68,9 @@ for (const [name, start] of Object.entries(SERVERS)) {
       const answer = await guest.get('/service');
       assert.equal(shaped(domain.serviceInfoSchema, answer).provider, null);
       assert.equal(answer.headers[domain.SERVER_TIME_HEADER], String(START));
-      assert.deepEqual((await guest.get('/time-zone', { params: CHICAGO })).data, { timeZone: 'America/Chicago' });
+      assert.deepEqual((await guest.get('/time-zone', { params: CHICAGO })).data, {
+        timeZone: 'America/Chicago',
+      });
     });
 
     it('signs in by link and out again', async () => {
@@ -79,7 +84,10 @@ for (const [name, start] of Object.entries(SERVERS)) {
     it('creates, edits and deletes a sale for its owner alone', async () => {
       const [seller, stranger] = [await signIn(), await signIn()];
       const path = `/sales/${(await postSale(seller)).id}`;
-      assert.equal(refusal(await seller.post('/sales', saleInput({ title: '' }))), '400 invalid_input title');
+      assert.equal(
+        refusal(await seller.post('/sales', saleInput({ title: '' }))),
+        '400 invalid_input title',
+      );
       assert.equal(refusal(await stranger.patch(path, { title: 'Mine' })), '403 forbidden');
       const edited = shaped(domain.ownSaleSchema, await seller.patch(path, { title: 'Edited' }));
       assert.deepEqual((await seller.get('/me/sales')).data, { sales: [edited] });
@@ -95,8 +103,10 @@ for (const [name, start] of Object.entries(SERVERS)) {
       await postSale(seller, { title: 'Near Banjo' });
       await postSale(seller, { title: 'Private banjo', source: 'contributed' });
       await postSale(seller, { title: 'Later banjo', days: [saleDay('2027-06-19')] });
-      const search = (as, params = {}) => as.get('/sales', { params: { ...CHICAGO, q: 'BANJO', ...params } });
-      const titles = answer => shaped(domain.searchResultSchema, answer).sales.map(sale => sale.title);
+      const search = (as, params = {}) =>
+        as.get('/sales', { params: { ...CHICAGO, q: 'BANJO', ...params } });
+      const titles = answer =>
+        shaped(domain.searchResultSchema, answer).sales.map(sale => sale.title);
 
       assert.deepEqual(titles(await search(guest)), ['Near Banjo', 'Far banjo']);
       assert.equal(refusal(await search(guest, { radiusMi: 26 })), '402 premium_required');
@@ -108,13 +118,28 @@ for (const [name, start] of Object.entries(SERVERS)) {
 
     it('keeps marks and a route, and optimizes it', async () => {
       const [seller, shopper] = [await signIn(), await signIn()];
-      const [near, far] = [await postSale(seller, { lat: 41.91 }), await postSale(seller, { lat: 41.95 })];
-      assert.equal(refusal(await guest.put(`/marks/${far.id}`, { starred: true })), '401 unauthorized');
-      assert.ok(shaped(domain.userSaleMarkSchema, await shopper.put(`/marks/${far.id}`, { starred: true })).starred);
+      const [near, far] = [
+        await postSale(seller, { lat: 41.91 }),
+        await postSale(seller, { lat: 41.95 }),
+      ];
+      assert.equal(
+        refusal(await guest.put(`/marks/${far.id}`, { starred: true })),
+        '401 unauthorized',
+      );
+      assert.ok(
+        shaped(domain.userSaleMarkSchema, await shopper.put(`/marks/${far.id}`, { starred: true }))
+          .starred,
+      );
       await shopper.put(`/routes/${TODAY}`, { stopIds: [far.id, near.id] });
-      assert.deepEqual(shaped(domain.routeSchema, await shopper.get(`/routes/${TODAY}`)).stopIds, [far.id, near.id]);
+      assert.deepEqual(shaped(domain.routeSchema, await shopper.get(`/routes/${TODAY}`)).stopIds, [
+        far.id,
+        near.id,
+      ]);
 
-      const optimized = shaped(domain.routeSchema, await shopper.post('/routes/optimize', { date: TODAY, start: CHICAGO }));
+      const optimized = shaped(
+        domain.routeSchema,
+        await shopper.post('/routes/optimize', { date: TODAY, start: CHICAGO }),
+      );
       assert.deepEqual(optimized.stopIds, [near.id, far.id]);
       assert.equal(shaped(domain.planSnapshotSchema, await shopper.get('/plan')).sales.length, 2);
     });

@@ -19,7 +19,10 @@ export const memoryStore = () => {
 };
 
 /** A phone without a screen: all that the app's store needs, and switches for its surroundings. */
-export const createMemoryDevice = (adapter: AxiosAdapter, parts: Partial<Device> & Pick<Device, 'now'>) => {
+export const createMemoryDevice = (
+  adapter: AxiosAdapter,
+  parts: Partial<Device> & Pick<Device, 'now'>,
+) => {
   const events = new EventEmitter();
   const subscribeTo = (name: string) => listener => {
     events.on(name, listener);
@@ -32,7 +35,10 @@ export const createMemoryDevice = (adapter: AxiosAdapter, parts: Partial<Device>
     platform: 'ios',
     http: {
       baseURL: 'https://saturhaul.test',
-      adapter: config => (online ? adapter(config) : Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config))),
+      adapter: config =>
+        online
+          ? adapter(config)
+          : Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)),
     },
     keychain: memoryStore(),
     storage: memoryStore(),
@@ -43,7 +49,11 @@ export const createMemoryDevice = (adapter: AxiosAdapter, parts: Partial<Device>
       current: async () => ({ ...HERE, accuracyMeters: 5, at: parts.now() }),
       watch: subscribeTo('fix'),
     },
-    backgroundLocation: { requestPermission: async () => false, hasPermission: async () => false, watch: subscribeTo('fix') },
+    backgroundLocation: {
+      requestPermission: async () => false,
+      hasPermission: async () => false,
+      watch: subscribeTo('fix'),
+    },
     links: {
       open: async url => {
         opened.push(url);

@@ -14,7 +14,10 @@ export const refuse = (status: number, code: string): never => {
 export const answerTo = (error: unknown) => {
   if (error instanceof ZodError) {
     const [{ path, message }] = error.issues;
-    return { status: 400, data: { error: { code: 'invalid_input', message, field: path.join('.') } } };
+    return {
+      status: 400,
+      data: { error: { code: 'invalid_input', message, field: path.join('.') } },
+    };
   }
   if (error instanceof Refusal || error instanceof PlanRefusal) {
     return { status: error.status, data: { error: { code: error.code, message: error.message } } };

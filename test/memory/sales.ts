@@ -1,6 +1,20 @@
 import {
-  dateIn, defaultVisibility, endInstant, FREE_LIMITS, hasPin, isFreeSearchDate, matchesKeyword, MAX_SEARCH_RESULTS,
-  METERS_PER_MILE, metersBetween, type NewSale, releaseInstant, type SaleSearch, type StoredSale, type Viewer, viewSale,
+  dateIn,
+  defaultVisibility,
+  endInstant,
+  FREE_LIMITS,
+  hasPin,
+  isFreeSearchDate,
+  matchesKeyword,
+  MAX_SEARCH_RESULTS,
+  METERS_PER_MILE,
+  metersBetween,
+  type NewSale,
+  releaseInstant,
+  type SaleSearch,
+  type StoredSale,
+  type Viewer,
+  viewSale,
 } from '@saturhaul/domain';
 import { randomUUID } from 'node:crypto';
 import { Refusal } from './refusal';
@@ -24,10 +38,21 @@ export const createMemorySales = (now: () => number) => {
       const schedule = { days: fields.days, timeZone: TIME_ZONE };
       const visibility = fields.visibility ?? defaultVisibility(fields.source);
       stored.set(id, {
-        description: '', lat: null, lng: null, eventId: null,
+        description: '',
+        lat: null,
+        lng: null,
+        eventId: null,
         ...fields,
         ...schedule,
-        id, ownerId, visibility, geohash: '', snappedGeohash: null, photos: photoUrls, streetPhoto: null, ratingSum: 0, ratingCount: 0,
+        id,
+        ownerId,
+        visibility,
+        geohash: '',
+        snappedGeohash: null,
+        photos: photoUrls,
+        streetPhoto: null,
+        ratingSum: 0,
+        ratingCount: 0,
         releaseAt: visibility === 'release10am' ? new Date(releaseInstant(schedule)) : null,
         endsAt: new Date(endInstant(schedule)),
         removedAt: null,
@@ -47,9 +72,15 @@ export const createMemorySales = (now: () => number) => {
       const found = viewAll(viewer)
         .filter(hasPin)
         .filter(sale => sale.status === 'live' && sale.days.some(day => day.date === date))
-        .filter(sale => matchesKeyword(sale, q) && metersBetween(search, sale) <= radiusMi * METERS_PER_MILE)
+        .filter(
+          sale =>
+            matchesKeyword(sale, q) && metersBetween(search, sale) <= radiusMi * METERS_PER_MILE,
+        )
         .sort((one, other) => metersBetween(search, one) - metersBetween(search, other));
-      return { sales: found.slice(0, MAX_SEARCH_RESULTS), truncated: found.length > MAX_SEARCH_RESULTS };
+      return {
+        sales: found.slice(0, MAX_SEARCH_RESULTS),
+        truncated: found.length > MAX_SEARCH_RESULTS,
+      };
     },
   };
 };

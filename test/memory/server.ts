@@ -26,30 +26,52 @@ export const createMemoryServer = (now: () => number) => {
     const ownSale = () => (me().id === sale().ownerId ? sale() : refuse(403, 'forbidden'));
     const plan = () => plans.get(me().id) ?? domain.EMPTY_PLAN;
     const keep = (changed: domain.Plan) => plans.set(me().id, changed) && changed;
-    const context = { ...viewer, now: now(), saleOf: (id: string) => sales.view(id, viewer) as domain.Sale };
+    const context = {
+      ...viewer,
+      now: now(),
+      saleOf: (id: string) => sales.view(id, viewer) as domain.Sale,
+    };
     const route = (of: domain.Plan, date: string) => domain.routeOf(of, me().id, date, context);
 
     const calls: Record<string, () => unknown> = {
       'get /service': () => ({ provider: null, contactEmail: 'hello@saturhaul.test' }),
       'get /time-zone': () => ({ timeZone: TIME_ZONE }),
-      'post /auth/email-link': () => accounts.sendMail(domain.emailLinkRequestSchema.parse(body).email) && null,
+      'post /auth/email-link': () =>
+        accounts.sendMail(domain.emailLinkRequestSchema.parse(body).email) && null,
       'post /auth/session': () => accounts.openSession(domain.sessionRequestSchema.parse(body)),
       'delete /auth/session': () => accounts.endSession(token) && null,
       'get /me': me,
-      'get /me/sales': () => ({ sales: sales.viewAll(viewer).filter(({ ownerId }) => ownerId === me().id) }),
+      'get /me/sales': () => ({
+        sales: sales.viewAll(viewer).filter(({ ownerId }) => ownerId === me().id),
+      }),
       'get /sales': () => sales.search(viewer, domain.saleSearchSchema.parse(params)),
       'post /sales': () => sales.save(me().id, domain.newSaleSchema.parse(body)),
       'get /sales/*': sale,
-      'patch /sales/*': () => sales.save(me().id, domain.newSaleSchema.parse({ ...ownSale(), ...body })),
+      'patch /sales/*': () =>
+        sales.save(me().id, domain.newSaleSchema.parse({ ...ownSale(), ...body })),
       'delete /sales/*': () => sales.remove(ownSale().id) && null,
       'post /sales/*/taps': () => domain.saleTapSchema.parse(body) && sale() && null,
       'get /plan': () => domain.snapshotOf(plan(), context),
-      'put /marks/*': () => domain.markOf(keep(domain.applyMarkChange(plan(), key, domain.markChangeSchema.parse(body), context)), me().id, key),
+      'put /marks/*': () =>
+        domain.markOf(
+          keep(domain.applyMarkChange(plan(), key, domain.markChangeSchema.parse(body), context)),
+          me().id,
+          key,
+        ),
       'get /routes/*': () => route(plan(), key),
-      'put /routes/*': () => route(keep(domain.applyRouteChange(plan(), key, domain.routeChangeSchema.parse(body), context)), key),
-      'post /routes/optimize': () => route(keep(domain.applyOptimize(plan(), domain.optimizeRequestSchema.parse(body), context)), body.date),
+      'put /routes/*': () =>
+        route(
+          keep(domain.applyRouteChange(plan(), key, domain.routeChangeSchema.parse(body), context)),
+          key,
+        ),
+      'post /routes/optimize': () =>
+        route(
+          keep(domain.applyOptimize(plan(), domain.optimizeRequestSchema.parse(body), context)),
+          body.date,
+        ),
       'get /keywords': () => keywords.get(subscriber().id) ?? { keywords: [] },
-      'put /keywords': () => keywords.set(subscriber().id, domain.keywordListSchema.parse(body)).get(me().id),
+      'put /keywords': () =>
+        keywords.set(subscriber().id, domain.keywordListSchema.parse(body)).get(me().id),
     };
     return (calls[`${method} ${url.replace(PATH_PARAMETER, '*')}`] ?? refuse(404, 'not_found'))();
   };
@@ -62,7 +84,13 @@ export const createMemoryServer = (now: () => number) => {
       outcome = answerTo(error);
     }
     const headers = { [domain.SERVER_TIME_HEADER]: String(now()) };
-    const response = { status: outcome.status, statusText: '', data: JSON.stringify(outcome.data), headers, config };
+    const response = {
+      status: outcome.status,
+      statusText: '',
+      data: JSON.stringify(outcome.data),
+      headers,
+      config,
+    };
     if (config.validateStatus?.(response.status) === false) {
       throw new AxiosError('Refused', AxiosError.ERR_BAD_REQUEST, config, null, response);
     }

@@ -15,7 +15,10 @@ import { startLocalStore } from '../store/localStore';
 import { START, startBackend } from '../support';
 
 let backend: Awaited<ReturnType<typeof startBackend>>;
-const localStore = await startLocalStore({ now: () => backend?.clock.now() ?? START, backendUrl: () => backend.url });
+const localStore = await startLocalStore({
+  now: () => backend?.clock.now() ?? START,
+  backendUrl: () => backend.url,
+});
 backend = await startBackend({ settings: localStore.settings });
 after(() => Promise.all([backend.close(), localStore.close()]));
 
@@ -55,7 +58,11 @@ const openPhone = async (name: string) => {
     async config => {
       callsInFlight++;
       try {
-        const response = await axios.getAdapter('http')({ ...config, baseURL: backend.url, proxy: false });
+        const response = await axios.getAdapter('http')({
+          ...config,
+          baseURL: backend.url,
+          proxy: false,
+        });
         if (config.url === '/me' || config.url === '/billing/receipt') {
           noteAnswer(JSON.parse(response.data));
         }
@@ -67,7 +74,8 @@ const openPhone = async (name: string) => {
     },
     { billing, now: () => backend.clock.now() + skew },
   );
-  const noteAnswer = user => grantedUntil.set(user.id, user.premium ? Date.parse(user.premiumUntil) : 0);
+  const noteAnswer = user =>
+    grantedUntil.set(user.id, user.premium ? Date.parse(user.premiumUntil) : 0);
 
   let app = createAppStore(phone.device);
   const drawn = () => selectLayers(app.store.getState(), 'day');
@@ -104,7 +112,8 @@ const openPhone = async (name: string) => {
       void app.store.dispatch(chooseTraffic(on));
     },
     pay: task => app.store.getState().session.token && app.store.dispatch(runStoreTask(task)),
-    storeEvent: async event => (await billing.state()).possibleEvents.includes(event) && billing.cause(event),
+    storeEvent: async event =>
+      (await billing.state()).possibleEvents.includes(event) && billing.cause(event),
     online: phone.setOnline,
     phoneClock: days => (skew = days * DAY_MS),
     wait: days => backend.clock.advance(days * DAY_MS),
@@ -112,13 +121,25 @@ const openPhone = async (name: string) => {
     editStorage: () =>
       restart(async () => {
         const forged = {
-          session: { token: 'forged', user: { id: userId, premium: true, premiumUntil: toIso(START + 9e4 * DAY_MS) } },
+          session: {
+            token: 'forged',
+            user: { id: userId, premium: true, premiumUntil: toIso(START + 9e4 * DAY_MS) },
+          },
           clock: { latest: 0, offset: -9e3 * DAY_MS },
-          layers: { choice: { scheme: 'day', satellite: true, traffic: true }, premiumWasDrawn: true },
+          layers: {
+            choice: { scheme: 'day', satellite: true, traffic: true },
+            premiumWasDrawn: true,
+          },
         };
         for (const [key, slice] of Object.entries(forged)) {
-          const fields = Object.entries(slice).map(([field, value]) => [field, JSON.stringify(value)]);
-          await phone.device.storage.setItem(`persist:${key}`, JSON.stringify(Object.fromEntries(fields)));
+          const fields = Object.entries(slice).map(([field, value]) => [
+            field,
+            JSON.stringify(value),
+          ]);
+          await phone.device.storage.setItem(
+            `persist:${key}`,
+            JSON.stringify(Object.fromEntries(fields)),
+          );
         }
       }),
     account: async who => {
@@ -127,7 +148,9 @@ const openPhone = async (name: string) => {
       if (session) {
         noteAnswer(session.user);
       }
-      app.store.dispatch(session ? signedIn({ token: session.token, user: session.user }) : signedOut());
+      app.store.dispatch(
+        session ? signedIn({ token: session.token, user: session.user }) : signedOut(),
+      );
     },
   };
 
@@ -146,13 +169,22 @@ const openPhone = async (name: string) => {
 
       const { layers, session } = app.store.getState();
       if (phone.isOnline() && session.token) {
-        const { premiumUntil } = await backend.db.selectFrom('users').select('premiumUntil').where('id', '=', userId!).executeTakeFirstOrThrow();
+        const { premiumUntil } = await backend.db
+          .selectFrom('users')
+          .select('premiumUntil')
+          .where('id', '=', userId!)
+          .executeTakeFirstOrThrow();
         const premium = Number(premiumUntil) > backend.clock.now();
         assert.equal(drawn().base === 'satellite', premium && layers.choice.satellite);
         assert.equal(drawn().traffic, premium && layers.choice.traffic);
       }
       const wanted = layers.choice.satellite || layers.choice.traffic;
-      return wanted && `${phone.isOnline() ? 'online' : 'offline'}, ${hasPremiumLayer(drawn()) ? 'drawn' : 'locked'}`;
+      return (
+        wanted &&
+        `${phone.isOnline() ? 'online' : 'offline'}, ${
+          hasPremiumLayer(drawn()) ? 'drawn' : 'locked'
+        }`
+      );
     },
   };
 };
@@ -174,5 +206,10 @@ it('draws no locked layer without entitlement, and every chosen one with it', as
     }),
     { seed: 20270612, numRuns: 60, endOnFailure: true },
   );
-  assert.deepEqual([...situations].filter(Boolean).sort(), ['offline, drawn', 'offline, locked', 'online, drawn', 'online, locked']);
+  assert.deepEqual([...situations].filter(Boolean).sort(), [
+    'offline, drawn',
+    'offline, locked',
+    'online, drawn',
+    'online, locked',
+  ]);
 });

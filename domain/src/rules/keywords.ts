@@ -34,8 +34,10 @@ export const keywordMatcher = (
   };
 };
 
-export const findKeyword = (list: readonly KeywordColor[], keyword: string): KeywordColor | undefined =>
-  list.find(entry => foldText(entry.keyword) === foldText(keyword));
+export const findKeyword = (
+  list: readonly KeywordColor[],
+  keyword: string,
+): KeywordColor | undefined => list.find(entry => foldText(entry.keyword) === foldText(keyword));
 
 /** Joins what this device and another did to the list that both started from, in this one's order. */
 export const mergeKeywords = (
@@ -47,6 +49,8 @@ export const mergeKeywords = (
     const untouched = findKeyword(base, entry.keyword)?.color === entry.color;
     return untouched ? findKeyword(theirs, entry.keyword) ?? [] : entry;
   });
-  const added = theirs.filter(({ keyword }) => !findKeyword(base, keyword) && !findKeyword(mine, keyword));
+  const added = theirs.filter(
+    ({ keyword }) => !findKeyword(base, keyword) && !findKeyword(mine, keyword),
+  );
   return [...kept, ...added].slice(0, MAX_KEYWORDS);
 };

@@ -51,7 +51,7 @@ export const MapCanvas = ({
       />
       <View style={[styles.remarks, { top: top + space.md, left: left + space.md }]}>
         {remarks}
-<LayerRemarks layers={layers} />
+        <LayerRemarks layers={layers} />
       </View>
       {underStatusBar && <StatusBarBacking />}
     </View>
@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
     right: CONTROL_COLUMN_WIDTH,
     alignItems: 'flex-start',
     gap: space.sm,
- pointerEvents: 'box-none',
+    pointerEvents: 'box-none',
   },
 });

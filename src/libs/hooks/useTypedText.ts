@@ -7,7 +7,11 @@ interface TypedText {
 }
 
 /** A field over a stored text. Typing is saved after a pause, on `commit`, and on leaving. */
-export const useTypedText = (stored: string, save: (text: string) => void, pauseMs: number): TypedText => {
+export const useTypedText = (
+  stored: string,
+  save: (text: string) => void,
+  pauseMs: number,
+): TypedText => {
   const [unsaved, setUnsaved] = useState<string | null>(null);
 
   const commit = (): void => {

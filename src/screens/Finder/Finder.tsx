@@ -72,5 +72,13 @@ export const Finder = ({ navigation, route }: TabProps<'Map'>): ReactElement => 
 const useStyles = themedStyles(colors => ({
   page: { flex: 1, backgroundColor: colors.page },
   body: { flex: 1, overflow: 'hidden' },
-  toggle: { position: 'absolute', bottom: space.sm, alignSelf: 'center', paddingHorizontal: space.xl, borderWidth: 1, borderColor: colors.page, boxShadow: FLOATING_SHADOW },
+  toggle: {
+    position: 'absolute',
+    bottom: space.sm,
+    alignSelf: 'center',
+    paddingHorizontal: space.xl,
+    borderWidth: 1,
+    borderColor: colors.page,
+    boxShadow: FLOATING_SHADOW,
+  },
 }));

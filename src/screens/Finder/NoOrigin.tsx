@@ -19,13 +19,25 @@ export const NoOrigin = (): ReactElement => {
     return <LoadingState caption={t('finding.locating')} />;
   }
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" automaticallyAdjustKeyboardInsets contentContainerStyle={styles.content}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      contentContainerStyle={styles.content}
+    >
       <AppText variant="headline" role="heading">
         {t('finding.place.title')}
       </AppText>
       <AppText tone="muted">{t(`finding.place.${status}`)}</AppText>
-      <PlaceForm label={t('finding.place.postalCode')} onPlace={place => dispatch(postalPlaceChosen(place))} />
-      <PillButton kind="outline" icon="crosshairs-gps" label={t('finding.place.useLocation')} onPress={() => dispatch(searchNearMe())} />
+      <PlaceForm
+        label={t('finding.place.postalCode')}
+        onPlace={place => dispatch(postalPlaceChosen(place))}
+      />
+      <PillButton
+        kind="outline"
+        icon="crosshairs-gps"
+        label={t('finding.place.useLocation')}
+        onPress={() => dispatch(searchNearMe())}
+      />
     </ScrollView>
   );
 };

@@ -30,7 +30,8 @@ const sortSales = (sales: Sale[], order: Order, center: Point | null, date: stri
     .map(sale => ({
       sale,
       meters: metersBetween(center ?? sale, sale),
-      start: order === 'start' ? Number((dayOn(sale, date) ?? sale.days[0]).start.replace(':', '')) : 0,
+      start:
+        order === 'start' ? Number((dayOn(sale, date) ?? sale.days[0]).start.replace(':', '')) : 0,
     }))
     .sort((one, other) => one.start - other.start || one.meters - other.meters)
     .map(({ sale }) => sale);
@@ -59,7 +60,13 @@ export const SaleList = ({ search }: { search: SearchProgress }): ReactElement =
         {widerSearch && <PillButton {...widerSearch} />}
       </EmptyState>
     ),
-    offline: <EmptyState icon="cloud-off-outline" title={t('finding.noneSaved')} hint={t('common.failure.offline')} />,
+    offline: (
+      <EmptyState
+        icon="cloud-off-outline"
+        title={t('finding.noneSaved')}
+        hint={t('common.failure.offline')}
+      />
+    ),
     failed: null,
   };
 
@@ -67,10 +74,17 @@ export const SaleList = ({ search }: { search: SearchProgress }): ReactElement =
     <>
       <View style={styles.header}>
         <AppText variant="title" role="heading" aria-live="polite" style={styles.count}>
-          {search.status === 'loading' ? t('finding.searching') : t('finding.count', { count: sales.length })}
+          {search.status === 'loading'
+            ? t('finding.searching')
+            : t('finding.count', { count: sales.length })}
         </AppText>
         {ORDERS.map(key => (
-          <Chip key={key} label={t(`finding.sort.${key}`)} selected={key === order} onPress={() => setOrder(key)} />
+          <Chip
+            key={key}
+            label={t(`finding.sort.${key}`)}
+            selected={key === order}
+            onPress={() => setOrder(key)}
+          />
         ))}
       </View>
       <SearchRemark search={search} style={styles.remark} />
@@ -91,7 +105,13 @@ export const SaleList = ({ search }: { search: SearchProgress }): ReactElement =
 };
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+  },
   count: { flex: 1 },
   remark: { marginHorizontal: space.lg, marginBottom: space.xs },
   list: { flexGrow: 1, paddingHorizontal: space.lg, paddingBottom: CLEAR_OF_MAP_BUTTON },

@@ -6,7 +6,12 @@ import { type Failure, toFailure } from '../../services/failure.service';
 import { useOwnSalesQuery, useSearchQuery } from '../../services/sales.service';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectOnline } from '../../store/phone/phone.slice';
-import { selectBrowsedDate, selectKeyword, selectRadiusMi, selectSearchCenter } from '../../store/search/filters.slice';
+import {
+  selectBrowsedDate,
+  selectKeyword,
+  selectRadiusMi,
+  selectSearchCenter,
+} from '../../store/search/filters.slice';
 import { searchLoaded } from '../../store/search/results.slice';
 import { selectSignedIn } from '../../store/session/session.slice';
 
@@ -24,7 +29,10 @@ const REFRESH_MS = 5 * 60_000;
 const useSettledCenter = (focused: boolean): Point | null => {
   const latest = useAppSelector(selectSearchCenter);
   const [settled, setSettled] = useState(latest);
-  const moved = latest && settled ? focused && metersBetween(latest, settled) > SAME_CENTER_METERS : latest !== settled;
+  const moved =
+    latest && settled
+      ? focused && metersBetween(latest, settled) > SAME_CENTER_METERS
+      : latest !== settled;
   if (moved) {
     setSettled(latest);
   }
@@ -43,7 +51,9 @@ export const useSaleSearch = (): SearchProgress => {
 
   useOwnSalesQuery(undefined, { skip: !useAppSelector(selectSignedIn) });
   const { currentData, error, isFetching, refetch } = useSearchQuery(
-    center ? { lat: center.lat, lng: center.lng, date, radiusMi, q: keyword || undefined } : skipToken,
+    center
+      ? { lat: center.lat, lng: center.lng, date, radiusMi, q: keyword || undefined }
+      : skipToken,
     { pollingInterval: focused ? REFRESH_MS : 0, skipPollingIfUnfocused: true },
   );
   const isStored = useAppSelector(state => state.results.last === currentData);

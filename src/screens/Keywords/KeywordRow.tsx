@@ -9,14 +9,25 @@ import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet/Sheet';
 import { Tappable } from '../../components/Tappable';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { keywordRaised, keywordRecolored, keywordRemoved } from '../../store/keywords/keywords.slice';
+import {
+  keywordRaised,
+  keywordRecolored,
+  keywordRemoved,
+} from '../../store/keywords/keywords.slice';
 import { selectFoundSales } from '../../store/search/results.selectors';
 
-export const KeywordRow = ({ keyword, color, index }: KeywordColor & { index: number }): ReactElement => {
+export const KeywordRow = ({
+  keyword,
+  color,
+  index,
+}: KeywordColor & { index: number }): ReactElement => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const found = useAppSelector(selectFoundSales);
-  const count = useMemo(() => found.filter(sale => matchesKeyword(sale, keyword)).length, [found, keyword]);
+  const count = useMemo(
+    () => found.filter(sale => matchesKeyword(sale, keyword)).length,
+    [found, keyword],
+  );
   const [picking, setPicking] = useState(false);
   const pickerTitle = t('finding.keywords.colorTitle', { keyword });
 
@@ -32,15 +43,30 @@ export const KeywordRow = ({ keyword, color, index }: KeywordColor & { index: nu
         hint={t('finding.keywords.matches', { count })}
         end={
           <View style={styles.actions}>
-            {index > 0 && <IconButton icon="arrow-up" tone="muted" label={t('finding.keywords.raise', { keyword })} onPress={() => dispatch(keywordRaised(index))} />}
+            {index > 0 && (
+              <IconButton
+                icon="arrow-up"
+                tone="muted"
+                label={t('finding.keywords.raise', { keyword })}
+                onPress={() => dispatch(keywordRaised(index))}
+              />
+            )}
             <Tappable
-              label={t('finding.keywords.changeColor', { keyword, color: t(`common.colors.${MARKER_COLOR_NAMES[color]}`) })}
+              label={t('finding.keywords.changeColor', {
+                keyword,
+                color: t(`common.colors.${MARKER_COLOR_NAMES[color]}`),
+              })}
               onPress={() => setPicking(true)}
               style={styles.swatch}
             >
               <ColorSwatch color={color} />
             </Tappable>
-            <IconButton icon="close" tone="muted" label={t('finding.keywords.remove', { keyword })} onPress={() => dispatch(keywordRemoved(keyword))} />
+            <IconButton
+              icon="close"
+              tone="muted"
+              label={t('finding.keywords.remove', { keyword })}
+              onPress={() => dispatch(keywordRemoved(keyword))}
+            />
           </View>
         }
       />

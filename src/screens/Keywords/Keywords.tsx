@@ -54,7 +54,11 @@ export const Keywords = (): ReactElement => {
       />
       <PillButton icon="plus" label={t('finding.keywords.add')} onPress={add} />
       {keywords.length === 0 ? (
-        <EmptyState icon="palette-outline" title={t('finding.keywords.empty')} hint={t('finding.keywords.emptyHint')} />
+        <EmptyState
+          icon="palette-outline"
+          title={t('finding.keywords.empty')}
+          hint={t('finding.keywords.emptyHint')}
+        />
       ) : (
         <>
           <View>
@@ -68,9 +72,18 @@ export const Keywords = (): ReactElement => {
         </>
       )}
       {!premium && (
-        <Banner icon="lock-outline" text={t('finding.keywords.notKept')} action={{ label: t('common.seePremium'), onPress: () => dispatch(requirePremium('keywords')) }} />
+        <Banner
+          icon="lock-outline"
+          text={t('finding.keywords.notKept')}
+          action={{
+            label: t('common.seePremium'),
+            onPress: () => dispatch(requirePremium('keywords')),
+          }}
+        />
       )}
-      {premium && !online && <Banner icon="cloud-off-outline" text={t('finding.keywords.offline')} />}
+      {premium && !online && (
+        <Banner icon="cloud-off-outline" text={t('finding.keywords.offline')} />
+      )}
     </Screen>
   );
 };

@@ -24,10 +24,24 @@ const NoteField = ({ sale, userId }: { sale: Sale; userId: string }): ReactEleme
   const dispatch = useAppDispatch();
   // The field also saves as it leaves, which may be because the account has changed.
   const save = (note: string): unknown =>
-    dispatch((_, getState) => selectUserId(getState()) === userId && dispatch(setNote(sale.id, note)));
-  const { text, type, commit } = useTypedText(useAppSelector(state => selectMark(state, sale.id).note), save, NOTE_PAUSE_MS);
+    dispatch(
+      (_, getState) => selectUserId(getState()) === userId && dispatch(setNote(sale.id, note)),
+    );
+  const { text, type, commit } = useTypedText(
+    useAppSelector(state => selectMark(state, sale.id).note),
+    save,
+    NOTE_PAUSE_MS,
+  );
   return (
-    <TextField multiline label={t('finding.detail.note')} hint={t('finding.detail.noteHint')} value={text} onChangeText={type} onBlur={commit} maxLength={MAX_LENGTH.note} />
+    <TextField
+      multiline
+      label={t('finding.detail.note')}
+      hint={t('finding.detail.noteHint')}
+      value={text}
+      onChangeText={type}
+      onBlur={commit}
+      maxLength={MAX_LENGTH.note}
+    />
   );
 };
 
@@ -52,24 +66,57 @@ export const OwnMarks = ({ sale }: { sale: Sale }): ReactElement => {
       <View>
         <View style={styles.colorHeading}>
           <AppText variant="detailStrong">{t('finding.detail.color')}</AppText>
-          {color !== null && <PillButton kind="text" size="compact" label={t('finding.detail.noColor')} onPress={() => dispatch(setColor(sale.id, null))} />}
+          {color !== null && (
+            <PillButton
+              kind="text"
+              size="compact"
+              label={t('finding.detail.noColor')}
+              onPress={() => dispatch(setColor(sale.id, null))}
+            />
+          )}
         </View>
-        <ColorPicker label={t('finding.detail.color')} color={color} onPick={picked => dispatch(setColor(sale.id, picked))} />
+        <ColorPicker
+          label={t('finding.detail.color')}
+          color={color}
+          onPick={picked => dispatch(setColor(sale.id, picked))}
+        />
       </View>
       {userId ? (
         <NoteField key={userId} sale={sale} userId={userId} />
       ) : (
-        <PillButton kind="outline" size="compact" icon="note-edit-outline" label={t('finding.detail.noteSignIn')} onPress={() => dispatch(requireSignIn())} />
+        <PillButton
+          kind="outline"
+          size="compact"
+          icon="note-edit-outline"
+          label={t('finding.detail.noteSignIn')}
+          onPress={() => dispatch(requireSignIn())}
+        />
       )}
       {hidden ? (
-        <Banner icon="eye-off-outline" text={t('finding.detail.hiddenNote')} action={{ label: t('finding.detail.unhide'), onPress: unhide }} />
+        <Banner
+          icon="eye-off-outline"
+          text={t('finding.detail.hiddenNote')}
+          action={{ label: t('finding.detail.unhide'), onPress: unhide }}
+        />
       ) : (
-        <PillButton kind="outline" size="compact" icon="eye-off-outline" label={t('finding.detail.hide')} onPress={hide} />
+        <PillButton
+          kind="outline"
+          size="compact"
+          icon="eye-off-outline"
+          label={t('finding.detail.hide')}
+          onPress={hide}
+        />
       )}
     </Section>
   );
 };
 
 const styles = StyleSheet.create({
-  colorHeading: { minHeight: TOUCH_SIZE, marginTop: -space.sm, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  colorHeading: {
+    minHeight: TOUCH_SIZE,
+    marginTop: -space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

@@ -2,7 +2,11 @@ import type { Sale } from '@saturhaul/domain';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
+import {
+  Carousel,
+  type CarouselPanGesture,
+  type CarouselRef,
+} from 'react-native-reanimated-carousel';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { iconOfSale } from '../../components/kindIcons';
@@ -35,7 +39,9 @@ export const PhotoCarousel = ({ sale }: { sale: Sale }): ReactElement => {
   const pages = lockedCount > 0 ? [...photoUrls, LOCKED_PAGE] : photoUrls;
 
   if (count === 0) {
-    return <Photo url={undefined} icon={iconOfSale(sale)} style={{ height: HEIGHT_WITHOUT_PHOTOS }} />;
+    return (
+      <Photo url={undefined} icon={iconOfSale(sale)} style={{ height: HEIGHT_WITHOUT_PHOTOS }} />
+    );
   }
   return (
     <View>
@@ -52,18 +58,28 @@ export const PhotoCarousel = ({ sale }: { sale: Sale }): ReactElement => {
             <View style={[styles.page, styles.locked]}>
               <Icon name="image-multiple-outline" size={40} tone="accentText" />
               {index === page && (
-                <PillButton label={t('finding.detail.morePhotos', { count: lockedCount })} locked onPress={() => dispatch(requirePremium('photos'))} />
+                <PillButton
+                  label={t('finding.detail.morePhotos', { count: lockedCount })}
+                  locked
+                  onPress={() => dispatch(requirePremium('photos'))}
+                />
               )}
             </View>
           ) : (
-            <Photo url={item} label={t('finding.detail.photo', { number: index + 1, count })} style={styles.page} />
+            <Photo
+              url={item}
+              label={t('finding.detail.photo', { number: index + 1, count })}
+              style={styles.page}
+            />
           )
         }
       />
       {count > 1 && (
         <Tappable
           label={t('finding.detail.nextPhoto')}
-          onPress={() => carousel.current?.scrollTo({ index: (page + 1) % pages.length, animated: true })}
+          onPress={() =>
+            carousel.current?.scrollTo({ index: (page + 1) % pages.length, animated: true })
+          }
           style={styles.counter}
         >
           <AppText variant="tag" tone="onMain" style={styles.position}>
@@ -77,7 +93,23 @@ export const PhotoCarousel = ({ sale }: { sale: Sale }): ReactElement => {
 
 const useStyles = themedStyles(colors => ({
   page: { flex: 1 },
-  locked: { alignItems: 'center', justifyContent: 'center', gap: space.md, backgroundColor: colors.accentTint },
-  counter: { position: 'absolute', right: space.md, bottom: PANEL_OVERLAP, justifyContent: 'center' },
-  position: { overflow: 'hidden', paddingHorizontal: 10, paddingVertical: space.xs, borderRadius: radius.card, backgroundColor: colors.main },
+  locked: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    backgroundColor: colors.accentTint,
+  },
+  counter: {
+    position: 'absolute',
+    right: space.md,
+    bottom: PANEL_OVERLAP,
+    justifyContent: 'center',
+  },
+  position: {
+    overflow: 'hidden',
+    paddingHorizontal: 10,
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
+    backgroundColor: colors.main,
+  },
 }));

@@ -25,22 +25,45 @@ export const SaleDetail = ({ navigation, route }: ScreenProps<'SaleDetail'>): Re
   const failure = error && !isFetching ? toFailure(error) : undefined;
 
   if (sale && hasPin(sale) && failure?.status !== 404) {
-    return <SalePage key={saleId} sale={sale} routeDate={date} offline={!online || failure?.code === 'offline'} />;
+    return (
+      <SalePage
+        key={saleId}
+        sale={sale}
+        routeDate={date}
+        offline={!online || failure?.code === 'offline'}
+      />
+    );
   }
 
   const whyNot = (): ReactElement => {
     if (failure?.status === 404) {
       return (
-        <EmptyState icon="tag-off-outline" title={t('finding.detail.gone')} hint={t(failure.code === 'sale_removed' ? 'finding.detail.removed' : 'finding.detail.goneHint')}>
-          <PillButton label={t('finding.detail.findOthers')} onPress={() => navigation.popTo('Tabs', { screen: 'Map' })} />
+        <EmptyState
+          icon="tag-off-outline"
+          title={t('finding.detail.gone')}
+          hint={t(
+            failure.code === 'sale_removed' ? 'finding.detail.removed' : 'finding.detail.goneHint',
+          )}
+        >
+          <PillButton
+            label={t('finding.detail.findOthers')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Map' })}
+          />
         </EmptyState>
       );
     }
     if (sale && sale.source !== 'detected') {
       const { source } = sale;
       return (
-        <EmptyState icon="map-marker-question-outline" title={t('finding.detail.draft')} hint={t('finding.detail.draftHint')}>
-          <PillButton label={t('common.edit')} onPress={() => navigation.navigate('SaleForm', { source, saleId })} />
+        <EmptyState
+          icon="map-marker-question-outline"
+          title={t('finding.detail.draft')}
+          hint={t('finding.detail.draftHint')}
+        >
+          <PillButton
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('SaleForm', { source, saleId })}
+          />
         </EmptyState>
       );
     }

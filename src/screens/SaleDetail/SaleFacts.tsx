@@ -12,12 +12,20 @@ export const SaleFacts = ({ sale: { days, address, eventId } }: { sale: Sale }):
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
-  const hours = days.map(day => [formatDay(day.date, today), formatHours(day)].join(t('finding.separator')));
+  const hours = days.map(day =>
+    [formatDay(day.date, today), formatHours(day)].join(t('finding.separator')),
+  );
   return (
     <View>
       <Row icon="clock-outline" label={hours.join('\n')} />
       <Row icon="map-marker-outline" label={address} />
-      {eventId !== null && <Row icon="account-group-outline" label={t('finding.detail.event')} onPress={() => navigation.navigate('EventDetail', { eventId })} />}
+      {eventId !== null && (
+        <Row
+          icon="account-group-outline"
+          label={t('finding.detail.event')}
+          onPress={() => navigation.navigate('EventDetail', { eventId })}
+        />
+      )}
     </View>
   );
 };

@@ -18,18 +18,43 @@ export const SaleHeaderButtons = ({ sale }: { sale: Sale }): ReactElement => {
   const own = useAppSelector(selectUserId) === ownerId;
   return (
     <View style={styles.bar}>
-      <IconButton icon="chevron-left" look="onPhoto" label={t('common.back')} onPress={() => navigation.goBack()} style={styles.back} />
+      <IconButton
+        icon="chevron-left"
+        look="onPhoto"
+        label={t('common.back')}
+        onPress={() => navigation.goBack()}
+        style={styles.back}
+      />
       {own && source !== 'detected' && (
-        <IconButton icon="pencil-outline" look="onPhoto" label={t('common.edit')} onPress={() => navigation.navigate('SaleForm', { source, saleId: id })} />
+        <IconButton
+          icon="pencil-outline"
+          look="onPhoto"
+          label={t('common.edit')}
+          onPress={() => navigation.navigate('SaleForm', { source, saleId: id })}
+        />
       )}
       {visibility !== 'private' && (
-        <IconButton icon="share-variant-outline" look="onPhoto" label={t('common.share')} onPress={() => shareLink(t('common.shareSale', { title }), `/s/${id}`)} />
+        <IconButton
+          icon="share-variant-outline"
+          look="onPhoto"
+          label={t('common.share')}
+          onPress={() => shareLink(t('common.shareSale', { title }), `/s/${id}`)}
+        />
       )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  bar: { position: 'absolute', top: space.sm, left: space.md, right: space.md, zIndex: 1, flexDirection: 'row', gap: space.sm, pointerEvents: 'box-none' },
+  bar: {
+    position: 'absolute',
+    top: space.sm,
+    left: space.md,
+    right: space.md,
+    zIndex: 1,
+    flexDirection: 'row',
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
   back: { marginRight: 'auto' },
 });

@@ -27,7 +27,10 @@ export const SaleLocation = ({ sale }: { sale: Sale }): ReactElement => {
   const [askedFromAbove, setAskedFromAbove] = useState(false);
   const fromAbove = askedFromAbove && premium;
   const { lat, lng } = sale;
-  const region = useMemo(() => regionAround({ lat, lng }, fromAbove ? DRIVEWAY_METERS : BLOCKS_METERS), [lat, lng, fromAbove]);
+  const region = useMemo(
+    () => regionAround({ lat, lng }, fromAbove ? DRIVEWAY_METERS : BLOCKS_METERS),
+    [lat, lng, fromAbove],
+  );
 
   useEffect(() => {
     if (ready) {
@@ -38,7 +41,18 @@ export const SaleLocation = ({ sale }: { sale: Sale }): ReactElement => {
   return (
     <Section title={t('finding.detail.where')} gap={space.md}>
       {sale.approximate && (
-        <Banner icon="radar" text={t('finding.detail.approximate')} action={premium ? undefined : { label: t('finding.detail.seeExact'), onPress: () => dispatch(requirePremium('exactLocation')) }} />
+        <Banner
+          icon="radar"
+          text={t('finding.detail.approximate')}
+          action={
+            premium
+              ? undefined
+              : {
+                  label: t('finding.detail.seeExact'),
+                  onPress: () => dispatch(requirePremium('exactLocation')),
+                }
+          }
+        />
       )}
       <MapCanvas
         ref={camera}
@@ -62,7 +76,9 @@ export const SaleLocation = ({ sale }: { sale: Sale }): ReactElement => {
         icon={fromAbove ? 'map-outline' : 'satellite-variant'}
         label={t(fromAbove ? 'layers.backToStreets' : 'layers.fromAbove')}
         locked={!premium}
-        onPress={async () => setAskedFromAbove(!fromAbove && (await dispatch(requirePremium('fromAbove'))))}
+        onPress={async () =>
+          setAskedFromAbove(!fromAbove && (await dispatch(requirePremium('fromAbove'))))
+        }
       />
     </Section>
   );

@@ -83,7 +83,12 @@ export const SalePage = ({ sale, routeDate, offline }: Props): ReactElement => {
               style={star.starred && styles.starred}
             />
           )}
-          <PillButton icon="navigation-variant" label={t('finding.detail.directions')} onPress={() => dispatch(openDirections(sale))} style={styles.directions} />
+          <PillButton
+            icon="navigation-variant"
+            label={t('finding.detail.directions')}
+            onPress={() => dispatch(openDirections(sale))}
+            style={styles.directions}
+          />
         </View>
       </KeyboardAvoidingView>
     </View>
@@ -92,9 +97,22 @@ export const SalePage = ({ sale, routeDate, offline }: Props): ReactElement => {
 
 const useStyles = themedStyles(colors => ({
   page: { flex: 1, backgroundColor: colors.page },
-  panel: { gap: space.lg, marginTop: -PANEL_OVERLAP, padding: space.xl, borderRadius: radius.sheet, backgroundColor: colors.page },
+  panel: {
+    gap: space.lg,
+    marginTop: -PANEL_OVERLAP,
+    padding: space.xl,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.page,
+  },
   heading: { gap: space.xs },
-  footer: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md, borderTopWidth: 1, borderColor: colors.divider },
+  footer: {
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
   starred: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   directions: { flex: 1 },
 }));

@@ -18,10 +18,20 @@ export const StreetView = ({ saleId }: { saleId: string }): ReactElement => {
       return <AppText tone="muted">{t('finding.detail.noStreetView')}</AppText>;
     }
     if (currentData) {
-      return <Photo url={currentData.url} label={t('finding.detail.streetViewPhoto')} style={styles.photo} />;
+      return (
+        <Photo
+          url={currentData.url}
+          label={t('finding.detail.streetViewPhoto')}
+          style={styles.photo}
+        />
+      );
     }
     return error ? (
-      <Banner icon="image-off-outline" text={t('finding.detail.streetViewFailed')} action={{ label: t('common.retry'), onPress: refetch }} />
+      <Banner
+        icon="image-off-outline"
+        text={t('finding.detail.streetViewFailed')}
+        action={{ label: t('common.retry'), onPress: refetch }}
+      />
     ) : (
       <AppText tone="muted">{t('common.loading')}</AppText>
     );

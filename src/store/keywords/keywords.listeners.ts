@@ -5,7 +5,8 @@ import { appStarted, isCatchUpMoment } from '../phone/phone.slice';
 import { selectIsPremium, selectUser, selectUserId, signedIn } from '../session/session.slice';
 import { isKeywordEdit, isSameList, keywordsForgotten, keywordsSynced } from './keywords.slice';
 
-const hasUnsentEdits = ({ keywords }: RootState): boolean => !isSameList(keywords.list, keywords.synced);
+const hasUnsentEdits = ({ keywords }: RootState): boolean =>
+  !isSameList(keywords.list, keywords.synced);
 
 const syncKeywords =
   (): AppThunk<Promise<void>> =>

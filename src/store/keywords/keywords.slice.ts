@@ -12,7 +12,9 @@ export interface KeywordsState {
 const initialState: KeywordsState = { list: [], synced: [] };
 
 /** The free colors that no kind of sale has. New keywords take them in turn. */
-const STANDOUT_COLORS = (['orange', 'pink', 'yellow', 'purple', 'teal'] as const).map(name => MARKER_COLOR_NAMES.indexOf(name));
+const STANDOUT_COLORS = (['orange', 'pink', 'yellow', 'purple', 'teal'] as const).map(name =>
+  MARKER_COLOR_NAMES.indexOf(name),
+);
 
 export const nextKeywordColor = (list: readonly KeywordColor[]): number =>
   STANDOUT_COLORS.find(color => list.every(entry => entry.color !== color)) ??
@@ -20,7 +22,9 @@ export const nextKeywordColor = (list: readonly KeywordColor[]): number =>
 
 export const isSameList = (one: readonly KeywordColor[], other: readonly KeywordColor[]): boolean =>
   one.length === other.length &&
-  one.every(({ keyword, color }, index) => keyword === other[index].keyword && color === other[index].color);
+  one.every(
+    ({ keyword, color }, index) => keyword === other[index].keyword && color === other[index].color,
+  );
 
 export const keywordsSlice = createSlice({
   name: 'keywords',
@@ -39,7 +43,10 @@ export const keywordsSlice = createSlice({
       state.list = state.list.filter(entry => entry.keyword !== keyword);
     },
     /** `sent` is the list as it was when syncing began; edits since then are kept. */
-    keywordsSynced: ({ list }, { payload: { sent, stored } }: PayloadAction<Record<'sent' | 'stored', KeywordColor[]>>) => ({
+    keywordsSynced: (
+      { list },
+      { payload: { sent, stored } }: PayloadAction<Record<'sent' | 'stored', KeywordColor[]>>,
+    ) => ({
       list: isSameList(list, sent) ? stored : mergeKeywords(sent, list, stored),
       synced: stored,
     }),
@@ -48,7 +55,14 @@ export const keywordsSlice = createSlice({
   extraReducers: builder => builder.addCase(accountLeft, () => initialState),
 });
 
-export const { keywordAdded, keywordRecolored, keywordRaised, keywordRemoved, keywordsSynced, keywordsForgotten } = keywordsSlice.actions;
+export const {
+  keywordAdded,
+  keywordRecolored,
+  keywordRaised,
+  keywordRemoved,
+  keywordsSynced,
+  keywordsForgotten,
+} = keywordsSlice.actions;
 
 export const isKeywordEdit = isAnyOf(keywordAdded, keywordRecolored, keywordRaised, keywordRemoved);
 

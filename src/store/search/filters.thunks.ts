@@ -11,7 +11,10 @@ import { filtersChanged, selectToday } from './filters.slice';
 type FilterThunk = AppThunk<Promise<boolean>>;
 
 const changeIfAllowed =
-  (change: Parameters<typeof filtersChanged>[0], lock: 'date' | 'radius' | 'place' | null): FilterThunk =>
+  (
+    change: Parameters<typeof filtersChanged>[0],
+    lock: 'date' | 'radius' | 'place' | null,
+  ): FilterThunk =>
   async dispatch => {
     const allowed = !lock || (await dispatch(requirePremium(lock)));
     if (allowed) {
@@ -23,7 +26,9 @@ const changeIfAllowed =
 export const searchOn =
   (date: string): FilterThunk =>
   (dispatch, getState) =>
-    dispatch(changeIfAllowed({ date }, isFreeSearchDate(date, selectToday(getState())) ? null : 'date'));
+    dispatch(
+      changeIfAllowed({ date }, isFreeSearchDate(date, selectToday(getState())) ? null : 'date'),
+    );
 
 export const searchWithin = (radiusMi: number): FilterThunk =>
   changeIfAllowed({ radiusMi }, radiusMi > FREE_LIMITS.radiusMi ? 'radius' : null);
@@ -56,7 +61,12 @@ export const searchNearMe =
     await dispatch(locate());
     const { status } = getState().location;
     if (status === 'denied') {
-      dispatch(showNotice(i18n.t('finding.place.stillDenied'), { label: i18n.t('common.settings'), run: () => device.links.openSystemSettings() }));
+      dispatch(
+        showNotice(i18n.t('finding.place.stillDenied'), {
+          label: i18n.t('common.settings'),
+          run: () => device.links.openSystemSettings(),
+        }),
+      );
     } else if (status === 'noFix') {
       dispatch(showNotice(i18n.t('finding.place.stillNoFix')));
     }

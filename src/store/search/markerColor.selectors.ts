@@ -6,9 +6,10 @@ import { selectMarks } from '../plan';
 import { selectKeyword } from './filters.slice';
 
 /** Finds a sale's keyword among the user's list and, after those, the searched term. */
-export const selectKeywordOf = createSelector(
-  [selectKeywords, selectKeyword],
-  (list, keyword) => weakMapMemoize(keywordMatcher(keyword ? [...list, { keyword, color: nextKeywordColor(list) }] : list)),
+export const selectKeywordOf = createSelector([selectKeywords, selectKeyword], (list, keyword) =>
+  weakMapMemoize(
+    keywordMatcher(keyword ? [...list, { keyword, color: nextKeywordColor(list) }] : list),
+  ),
 );
 
 export const selectMarkerColor = (state: RootState, sale: Sale): number =>

@@ -8,7 +8,10 @@ import { selectMarks, selectRouteSales, selectRouteStops } from '../plan';
 import { selectBrowsedDate, selectKeyword } from './filters.slice';
 
 // A tick or a note leaves the same sales, and must not make the map cluster them again.
-const SAME_SALES_SAME_LIST = { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } };
+const SAME_SALES_SAME_LIST = {
+  memoize: lruMemoize,
+  memoizeOptions: { resultEqualityCheck: shallowEqual },
+};
 
 const selectShowHidden = (state: RootState): boolean => state.filters.showHidden;
 const selectOwnSalesQuery = salesService.endpoints.ownSales.select();
@@ -18,8 +21,11 @@ const byId = (sales: Sale[]): Map<string, Sale> => new Map(sales.map(sale => [sa
 const stillOnAndMatching = (sales: readonly Sale[], keyword: string, now: number): Sale[] =>
   sales.filter(sale => endInstant(sale) >= now && (!keyword || matchesKeyword(sale, keyword)));
 
-const notHidden = (sales: Sale[], marks: ReturnType<typeof selectMarks>, showHidden: boolean): Sale[] =>
-  showHidden ? sales : sales.filter(sale => !marks[sale.id]?.hidden);
+const notHidden = (
+  sales: Sale[],
+  marks: ReturnType<typeof selectMarks>,
+  showHidden: boolean,
+): Sale[] => (showHidden ? sales : sales.filter(sale => !marks[sale.id]?.hidden));
 
 const selectLoadedSales = createSelector(
   [(state: RootState) => state.results.last.sales, selectKeyword, selectNow],
@@ -28,7 +34,11 @@ const selectLoadedSales = createSelector(
 );
 
 /** What the search found, without the sales that the user hid. */
-export const selectFoundSales = createSelector([selectLoadedSales, selectMarks, selectShowHidden], notHidden, SAME_SALES_SAME_LIST);
+export const selectFoundSales = createSelector(
+  [selectLoadedSales, selectMarks, selectShowHidden],
+  notHidden,
+  SAME_SALES_SAME_LIST,
+);
 
 export const selectHiddenCount = createSelector(
   [selectLoadedSales, selectMarks],
@@ -37,7 +47,13 @@ export const selectHiddenCount = createSelector(
 
 /** The found sales and the user's own, which show whatever the day and radius. */
 export const selectMappedSales = createSelector(
-  [selectLoadedSales, (state: RootState) => selectOwnSalesQuery(state).data, selectNow, selectMarks, selectShowHidden],
+  [
+    selectLoadedSales,
+    (state: RootState) => selectOwnSalesQuery(state).data,
+    selectNow,
+    selectMarks,
+    selectShowHidden,
+  ],
   (loaded, ownSales, now, marks, showHidden) => {
     const own = stillOnAndMatching(ownSales?.filter(hasPin) ?? [], '', now);
     return notHidden([...byId([...loaded, ...own]).values()], marks, showHidden);

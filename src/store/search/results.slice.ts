@@ -14,7 +14,10 @@ const initialState: ResultsState = { last: { sales: [], truncated: false } };
 const MAX_SAVED_SALES = 400;
 
 export const keepNearest = createTransform<SearchResult, SearchResult>(
-  ({ sales, truncated }) => ({ sales: sales.slice(0, MAX_SAVED_SALES), truncated: truncated || sales.length > MAX_SAVED_SALES }),
+  ({ sales, truncated }) => ({
+    sales: sales.slice(0, MAX_SAVED_SALES),
+    truncated: truncated || sales.length > MAX_SAVED_SALES,
+  }),
   null,
   { whitelist: ['last'] },
 );

@@ -46,7 +46,17 @@ export const openApp = async ({ sales = [], account, beforeAnswer }: Options = {
   const sellerId = server.accounts.userAt('seller@example.com').id;
   const days = [{ date: TODAY, start: '08:00', end: '16:00' }];
   const saved = sales.map(fields =>
-    server.sales.save(sellerId, newSaleSchema.parse({ kind: 'garage', title: 'Garage sale', address: '1 Main St', ...HERE, days, ...fields })),
+    server.sales.save(
+      sellerId,
+      newSaleSchema.parse({
+        kind: 'garage',
+        title: 'Garage sale',
+        address: '1 Main St',
+        ...HERE,
+        days,
+        ...fields,
+      }),
+    ),
   );
 
   const calls: string[] = [];
@@ -65,7 +75,9 @@ export const openApp = async ({ sales = [], account, beforeAnswer }: Options = {
   if (account) {
     server.accounts.setPremium(SHOPPER, account === 'premium' ? NOW + DAY_MS : 0);
     server.accounts.sendMail(SHOPPER);
-    await act(async () => phone.openLink(`saturhaul://sign-in?token=${server.accounts.mailTo(SHOPPER).token}`));
+    await act(async () =>
+      phone.openLink(`saturhaul://sign-in?token=${server.accounts.mailTo(SHOPPER).token}`),
+    );
     await waitFor(() => expect(calls).toContain('get /me/sales'));
     await screen.findByTestId('map');
   }

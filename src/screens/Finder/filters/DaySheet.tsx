@@ -31,9 +31,19 @@ export const DaySheet = ({ onClose }: { onClose(): void }): ReactElement => {
       <Sheet title={t('finding.filters.day')} onClose={onClose}>
         <View>
           {dates.map(date => (
-            <ChoiceRow key={date} label={formatDay(date, today)} selected={date === browsedDate} locked={!premium && !isFreeSearchDate(date, today)} onPress={() => choose(searchOn(date))} />
+            <ChoiceRow
+              key={date}
+              label={formatDay(date, today)}
+              selected={date === browsedDate}
+              locked={!premium && !isFreeSearchDate(date, today)}
+              onPress={() => choose(searchOn(date))}
+            />
           ))}
-          <Row label={t('finding.filters.otherDate')} locked={!premium} onPress={async () => setPicking(await dispatch(requirePremium('date')))} />
+          <Row
+            label={t('finding.filters.otherDate')}
+            locked={!premium}
+            onPress={async () => setPicking(await dispatch(requirePremium('date')))}
+          />
         </View>
       </Sheet>
       {picking && (

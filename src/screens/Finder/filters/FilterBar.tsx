@@ -11,7 +11,13 @@ import { Sheet } from '../../../components/Sheet/Sheet';
 import { space, themedStyles } from '../../../libs/theme';
 import { formatDay } from '../../../libs/utils/format.utils';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { filtersChanged, selectBrowsedDate, selectRadiusMi, selectSearchPlace, selectToday } from '../../../store/search/filters.slice';
+import {
+  filtersChanged,
+  selectBrowsedDate,
+  selectRadiusMi,
+  selectSearchPlace,
+  selectToday,
+} from '../../../store/search/filters.slice';
 import { selectHiddenCount } from '../../../store/search/results.selectors';
 import type { RootState } from '../../../types/store.types';
 import { DaySheet } from './DaySheet';
@@ -20,7 +26,8 @@ import { PlaceSheet } from './PlaceSheet';
 import { RadiusSheet } from './RadiusSheet';
 
 const selectPlaceLabel = (state: RootState): string | undefined =>
-  (selectSearchPlace(state) ?? (state.location.position ? null : state.location.postalPlace))?.label;
+  (selectSearchPlace(state) ?? (state.location.position ? null : state.location.postalPlace))
+    ?.label;
 
 export const FilterBar = ({ mapCenter }: { mapCenter: Point | undefined }): ReactElement => {
   const { t } = useTranslation();
@@ -41,17 +48,48 @@ export const FilterBar = ({ mapCenter }: { mapCenter: Point | undefined }): Reac
       <View style={styles.top}>
         <Logo size={32} />
         <KeywordBox />
-        <IconButton icon="plus" look="filled" label={t('finding.add')} onPress={() => setSheet('add')} />
+        <IconButton
+          icon="plus"
+          look="filled"
+          label={t('finding.add')}
+          onPress={() => setSheet('add')}
+        />
       </View>
-      <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
-        <Chip icon="calendar-blank-outline" label={day} spokenLabel={t('finding.filters.dayIs', { day })} onPress={() => setSheet('day')} />
-        <Chip icon="map-marker-outline" label={place} spokenLabel={t('finding.filters.placeIs', { place })} onPress={() => setSheet('place')} />
-        <Chip icon="radius-outline" label={radius} spokenLabel={t('finding.filters.radiusIs', { radius })} onPress={() => setSheet('radius')} />
-        <Chip icon="palette-outline" label={t('finding.keywords.title')} onPress={() => navigation.navigate('Keywords')} />
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        <Chip
+          icon="calendar-blank-outline"
+          label={day}
+          spokenLabel={t('finding.filters.dayIs', { day })}
+          onPress={() => setSheet('day')}
+        />
+        <Chip
+          icon="map-marker-outline"
+          label={place}
+          spokenLabel={t('finding.filters.placeIs', { place })}
+          onPress={() => setSheet('place')}
+        />
+        <Chip
+          icon="radius-outline"
+          label={radius}
+          spokenLabel={t('finding.filters.radiusIs', { radius })}
+          onPress={() => setSheet('radius')}
+        />
+        <Chip
+          icon="palette-outline"
+          label={t('finding.keywords.title')}
+          onPress={() => navigation.navigate('Keywords')}
+        />
         {hiddenCount > 0 && (
           <Chip
             icon={showHidden ? 'eye-off-outline' : 'eye-outline'}
-            label={t(showHidden ? 'finding.filters.leaveOutHidden' : 'finding.filters.showHidden', { count: hiddenCount })}
+            label={t(showHidden ? 'finding.filters.leaveOutHidden' : 'finding.filters.showHidden', {
+              count: hiddenCount,
+            })}
             onPress={() => dispatch(filtersChanged({ showHidden: !showHidden }))}
           />
         )}
@@ -70,6 +108,12 @@ export const FilterBar = ({ mapCenter }: { mapCenter: Point | undefined }): Reac
 
 const useStyles = themedStyles(colors => ({
   bar: { borderBottomWidth: 1, borderColor: colors.divider },
-  top: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg, paddingTop: 6 },
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: 6,
+  },
   chips: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
 }));

@@ -5,7 +5,14 @@ import { TextInput, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { useTypedText } from '../../../libs/hooks/useTypedText';
-import { radius, space, themedStyles, TOUCH_SIZE, typography, usePalette } from '../../../libs/theme';
+import {
+  radius,
+  space,
+  themedStyles,
+  TOUCH_SIZE,
+  typography,
+  usePalette,
+} from '../../../libs/theme';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { filtersChanged } from '../../../store/search/filters.slice';
 
@@ -36,12 +43,33 @@ export const KeywordBox = (): ReactElement => {
         enterKeyHint="search"
         style={styles.input}
       />
-      {text !== '' && <IconButton icon="close-circle" tone="muted" label={t('finding.filters.clearKeyword')} onPress={() => type('')} />}
+      {text !== '' && (
+        <IconButton
+          icon="close-circle"
+          tone="muted"
+          label={t('finding.filters.clearKeyword')}
+          onPress={() => type('')}
+        />
+      )}
     </View>
   );
 };
 
 const useStyles = themedStyles(colors => ({
-  box: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingLeft: space.md, borderRadius: radius.pill, backgroundColor: colors.card },
-  input: { ...typography.label, flex: 1, minWidth: 0, height: TOUCH_SIZE, paddingHorizontal: 6, color: colors.text },
+  box: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.md,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+  },
+  input: {
+    ...typography.label,
+    flex: 1,
+    minWidth: 0,
+    height: TOUCH_SIZE,
+    paddingHorizontal: 6,
+    color: colors.text,
+  },
 }));

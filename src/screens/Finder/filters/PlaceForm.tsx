@@ -41,9 +41,24 @@ export const PlaceForm = ({ label, locked, onPlace }: Props): ReactElement => {
 
   return (
     <>
-      <TextField label={label} value={text} onChangeText={setText} onSubmitEditing={submit} error={problem} maxLength={MAX_LENGTH.address} autoComplete="postal-code" autoCorrect={false} enterKeyHint="search" />
+      <TextField
+        label={label}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={submit}
+        error={problem}
+        maxLength={MAX_LENGTH.address}
+        autoComplete="postal-code"
+        autoCorrect={false}
+        enterKeyHint="search"
+      />
       {namesakes.map(place => (
-        <Row key={place.label} icon="map-marker-outline" label={place.label} onPress={() => onPlace(place)} />
+        <Row
+          key={place.label}
+          icon="map-marker-outline"
+          label={place.label}
+          onPress={() => onPlace(place)}
+        />
       ))}
       <PillButton label={t('finding.place.submit')} locked={locked} busy={busy} onPress={submit} />
     </>

@@ -23,10 +23,25 @@ export const PlaceSheet = ({ mapCenter, onClose }: Props): ReactElement => {
   return (
     <Sheet title={t('finding.filters.place')} onClose={onClose}>
       <View>
-        <Row icon="crosshairs-gps" label={t('finding.place.useLocation')} onPress={() => choose(searchNearMe())} />
-        {mapCenter && <Row icon="map-search-outline" label={t('finding.filters.mapCenter')} locked={!premium} onPress={() => choose(searchAround(mapCenter))} />}
+        <Row
+          icon="crosshairs-gps"
+          label={t('finding.place.useLocation')}
+          onPress={() => choose(searchNearMe())}
+        />
+        {mapCenter && (
+          <Row
+            icon="map-search-outline"
+            label={t('finding.filters.mapCenter')}
+            locked={!premium}
+            onPress={() => choose(searchAround(mapCenter))}
+          />
+        )}
       </View>
-      <PlaceForm label={t('finding.place.postalCodeOrTown')} locked={located && !premium} onPlace={place => choose(searchAt(place))} />
+      <PlaceForm
+        label={t('finding.place.postalCodeOrTown')}
+        locked={located && !premium}
+        onPlace={place => choose(searchAt(place))}
+      />
     </Sheet>
   );
 };

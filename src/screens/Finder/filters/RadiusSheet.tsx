@@ -21,7 +21,13 @@ export const RadiusSheet = ({ onClose }: { onClose(): void }): ReactElement => {
     <Sheet title={t('finding.filters.radius')} onClose={onClose}>
       <View role="radiogroup">
         {RADII_MI.map(radiusMi => (
-          <ChoiceRow key={radiusMi} label={t('finding.filters.within', { count: radiusMi })} selected={radiusMi === chosen} locked={radiusMi > limit} onPress={() => choose(searchWithin(radiusMi))} />
+          <ChoiceRow
+            key={radiusMi}
+            label={t('finding.filters.within', { count: radiusMi })}
+            selected={radiusMi === chosen}
+            locked={radiusMi > limit}
+            onPress={() => choose(searchWithin(radiusMi))}
+          />
         ))}
       </View>
     </Sheet>

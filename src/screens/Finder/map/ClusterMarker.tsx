@@ -13,7 +13,15 @@ interface Props extends Point, Partial<KeywordColor> {
 
 const SWATCH = { fill: mapColors.cluster, ink: mapColors.lightRing };
 
-const ClusterMarkerView = ({ spotKey, lat, lng, count, keyword, color, onPress }: Props): ReactElement => {
+const ClusterMarkerView = ({
+  spotKey,
+  lat,
+  lng,
+  count,
+  keyword,
+  color,
+  onPress,
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const { Marker } = useDevice().map;
   return (
@@ -21,11 +29,20 @@ const ClusterMarkerView = ({ spotKey, lat, lng, count, keyword, color, onPress }
       key={[count, color].join()}
       point={{ lat, lng }}
       size={MARKER_SIZE}
-      label={keyword ? t('finding.clusterWithMatch', { count, keyword }) : t('finding.cluster', { count })}
+      label={
+        keyword
+          ? t('finding.clusterWithMatch', { count, keyword })
+          : t('finding.cluster', { count })
+      }
       zIndex={10}
       onPress={() => onPress(spotKey)}
     >
-      <MarkerDisc swatch={SWATCH} diameter={count < 100 ? 40 : MARKER_SIZE} text={String(count)} dot={color === undefined ? undefined : swatchOf(color).fill} />
+      <MarkerDisc
+        swatch={SWATCH}
+        diameter={count < 100 ? 40 : MARKER_SIZE}
+        text={String(count)}
+        dot={color === undefined ? undefined : swatchOf(color).fill}
+      />
     </Marker>
   );
 };

@@ -35,7 +35,16 @@ const SAME_ADDRESS_METERS = 12;
 const WORTHWHILE_ZOOM = 1.5;
 const CLEAR_OF_LIST_BUTTON = 52;
 
-export const FinderMap = ({ search, center, selection, covered, region: settled, onRegionSettled, soughtSaleId, onSoughtSaleShown }: Props): ReactElement => {
+export const FinderMap = ({
+  search,
+  center,
+  selection,
+  covered,
+  region: settled,
+  onRegionSettled,
+  soughtSaleId,
+  onSoughtSaleShown,
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const salesOnMap = useAppSelector(selectSalesOnMap);
@@ -45,7 +54,9 @@ export const FinderMap = ({ search, center, selection, covered, region: settled,
   const region = settled ?? initialRegion;
 
   const preview = (sale: Sale, alongside: Sale[] = []): void => {
-    const atAddress = [...salesOnMap.values()].filter(other => metersBetween(sale, other) <= SAME_ADDRESS_METERS);
+    const atAddress = [...salesOnMap.values()].filter(
+      other => metersBetween(sale, other) <= SAME_ADDRESS_METERS,
+    );
     selection.select(sale.id, [...new Set([sale, ...alongside, ...atAddress].map(({ id }) => id))]);
     Keyboard.dismiss();
   };
@@ -71,7 +82,8 @@ export const FinderMap = ({ search, center, selection, covered, region: settled,
   const openCluster = (sales: Sale[]): void => {
     const closer = regionShowing(sales);
     const wouldPart =
-      closer.lngSpan * WORTHWHILE_ZOOM < region.lngSpan && sales.some(sale => metersBetween(sale, sales[0]) > SAME_ADDRESS_METERS);
+      closer.lngSpan * WORTHWHILE_ZOOM < region.lngSpan &&
+      sales.some(sale => metersBetween(sale, sales[0]) > SAME_ADDRESS_METERS);
     if (wouldPart) {
       show(closer);
     } else {
@@ -104,15 +116,29 @@ export const FinderMap = ({ search, center, selection, covered, region: settled,
           selection.select(null);
         }}
       >
-        {!covered && <FoundMarkers region={region} selected={selection.sale} onSalePress={openSale} onClusterPress={openCluster} />}
+        {!covered && (
+          <FoundMarkers
+            region={region}
+            selected={selection.sale}
+            onSalePress={openSale}
+            onClusterPress={openCluster}
+          />
+        )}
       </MapCanvas>
       {!covered && (
         <>
           <MapControls>
             <LayerButton />
-            <IconButton icon="crosshairs-gps" look="floating" label={t('finding.recenter')} onPress={recenter} />
+            <IconButton
+              icon="crosshairs-gps"
+              look="floating"
+              label={t('finding.recenter')}
+              onPress={recenter}
+            />
           </MapControls>
-          {selection.sale && <PreviewCard sale={selection.sale} selection={selection} onHeight={setCardHeight} />}
+          {selection.sale && (
+            <PreviewCard sale={selection.sale} selection={selection} onHeight={setCardHeight} />
+          )}
         </>
       )}
     </>

@@ -17,7 +17,12 @@ interface Props {
   onClusterPress(sales: Sale[]): void;
 }
 
-export const FoundMarkers = ({ region, selected, onSalePress, onClusterPress }: Props): ReactNode => {
+export const FoundMarkers = ({
+  region,
+  selected,
+  onSalePress,
+  onClusterPress,
+}: Props): ReactNode => {
   const { width } = useWindowDimensions();
   const sales = useAppSelector(selectMappedSales);
   const stops = useAppSelector(selectBrowsedStops);
@@ -27,7 +32,10 @@ export const FoundMarkers = ({ region, selected, onSalePress, onClusterPress }: 
   const { apart, spots } = useMemo(() => {
     const neverClustered = [...stops.map(stop => stop.sale), ...(selected ? [selected] : [])];
     const byId = new Map(neverClustered.map(sale => [sale.id, sale]));
-    return { apart: [...byId.values()], spots: spotsInView(index, region, width, new Set(byId.keys())) };
+    return {
+      apart: [...byId.values()],
+      spots: spotsInView(index, region, width, new Set(byId.keys())),
+    };
   }, [index, region, width, stops, selected]);
 
   const pressSale = useStableCallback(onSalePress);
@@ -39,18 +47,38 @@ export const FoundMarkers = ({ region, selected, onSalePress, onClusterPress }: 
   });
 
   // In a fixed order, since Android's map redraws a marker that moves among its siblings.
-  const singles = [...apart, ...spots.flatMap(spot => (spot.sales.length === 1 ? spot.sales : []))].sort((one, other) => (one.id < other.id ? -1 : 1));
+  const singles = [
+    ...apart,
+    ...spots.flatMap(spot => (spot.sales.length === 1 ? spot.sales : [])),
+  ].sort((one, other) => (one.id < other.id ? -1 : 1));
 
   return (
     <>
       {spots
         .filter(spot => spot.sales.length > 1)
         .map(({ key, lat, lng, sales: members }) => (
-          <ClusterMarker key={key} spotKey={key} lat={lat} lng={lng} count={members.length} {...members.map(sale => keywordOf(sale)).find(Boolean)} onPress={pressCluster} />
+          <ClusterMarker
+            key={key}
+            spotKey={key}
+            lat={lat}
+            lng={lng}
+            count={members.length}
+            {...members.map(sale => keywordOf(sale)).find(Boolean)}
+            onPress={pressCluster}
+          />
         ))}
       {singles.map(sale => {
         const stop = stops.find(candidate => candidate.sale.id === sale.id);
-        return <SaleMarker key={sale.id} sale={sale} stopNumber={stop?.number} visited={stop?.visited} selected={sale.id === selected?.id} onPress={pressSale} />;
+        return (
+          <SaleMarker
+            key={sale.id}
+            sale={sale}
+            stopNumber={stop?.number}
+            visited={stop?.visited}
+            selected={sale.id === selected?.id}
+            onPress={pressSale}
+          />
+        );
       })}
     </>
   );

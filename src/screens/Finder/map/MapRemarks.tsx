@@ -29,7 +29,8 @@ export const MapRemarks = ({ search, center, region }: Props): ReactElement => {
   const widerSearch = useWiderSearch();
   const premium = useAppSelector(selectIsPremium);
   const nothingFound = useAppSelector(selectFoundSales).length === 0;
-  const lookingBeyondSearch = metersBetween(center, region) > useAppSelector(selectRadiusMi) * METERS_PER_MILE;
+  const lookingBeyondSearch =
+    metersBetween(center, region) > useAppSelector(selectRadiusMi) * METERS_PER_MILE;
   const loaded = search.status === 'loaded';
   return (
     <>
@@ -40,9 +41,24 @@ export const MapRemarks = ({ search, center, region }: Props): ReactElement => {
         </View>
       )}
       <SearchRemark search={search} look="floating" style={styles.wide} />
-      {loaded && nothingFound && <Banner look="floating" icon="map-search-outline" text={t('finding.empty')} action={widerSearch} style={styles.wide} />}
+      {loaded && nothingFound && (
+        <Banner
+          look="floating"
+          icon="map-search-outline"
+          text={t('finding.empty')}
+          action={widerSearch}
+          style={styles.wide}
+        />
+      )}
       {loaded && lookingBeyondSearch && (
-        <PillButton kind="outline" size="compact" label={t('finding.searchHere')} locked={!premium} onPress={() => dispatch(searchAround(region))} style={styles.floating} />
+        <PillButton
+          kind="outline"
+          size="compact"
+          label={t('finding.searchHere')}
+          locked={!premium}
+          onPress={() => dispatch(searchAround(region))}
+          style={styles.floating}
+        />
       )}
     </>
   );
@@ -51,5 +67,11 @@ export const MapRemarks = ({ search, center, region }: Props): ReactElement => {
 const useStyles = themedStyles(colors => ({
   wide: { alignSelf: 'stretch' },
   floating: { borderRadius: radius.pill, backgroundColor: colors.page, boxShadow: FLOATING_SHADOW },
-  loading: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm },
+  loading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
 }));

@@ -19,7 +19,11 @@ interface Props {
   onHeight(height: number): void;
 }
 
-export const PreviewCard = ({ sale, selection: { group, select }, onHeight }: Props): ReactElement => {
+export const PreviewCard = ({
+  sale,
+  selection: { group, select },
+  onHeight,
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const index = group.indexOf(sale);
@@ -30,21 +34,44 @@ export const PreviewCard = ({ sale, selection: { group, select }, onHeight }: Pr
         <View
           role="region"
           aria-label={t('finding.preview.label')}
-          onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeight(Math.round(layout.height) + SHEET_HANDLE_HEIGHT)}
+          onLayout={({ nativeEvent: { layout } }) =>
+            layout.height > 0 && onHeight(Math.round(layout.height) + SHEET_HANDLE_HEIGHT)
+          }
           style={styles.card}
         >
           <SaleRow sale={sale} />
           <View style={styles.footer}>
             {group.length > 1 ? (
               <View style={styles.footer}>
-                <IconButton icon="chevron-left" label={t('finding.preview.previous')} onPress={() => step(-1)} />
-                <AppText variant="detailStrong">{t('finding.preview.position', { number: index + 1, count: group.length })}</AppText>
-                <IconButton icon="chevron-right" label={t('finding.preview.next')} onPress={() => step(1)} />
+                <IconButton
+                  icon="chevron-left"
+                  label={t('finding.preview.previous')}
+                  onPress={() => step(-1)}
+                />
+                <AppText variant="detailStrong">
+                  {t('finding.preview.position', { number: index + 1, count: group.length })}
+                </AppText>
+                <IconButton
+                  icon="chevron-right"
+                  label={t('finding.preview.next')}
+                  onPress={() => step(1)}
+                />
               </View>
             ) : (
-              <PillButton kind="text" size="compact" icon="navigation-variant-outline" label={t('finding.detail.directions')} onPress={() => dispatch(openDirections(sale))} />
+              <PillButton
+                kind="text"
+                size="compact"
+                icon="navigation-variant-outline"
+                label={t('finding.detail.directions')}
+                onPress={() => dispatch(openDirections(sale))}
+              />
             )}
-            <IconButton icon="close" tone="muted" label={t('finding.preview.close')} onPress={() => select(null)} />
+            <IconButton
+              icon="close"
+              tone="muted"
+              label={t('finding.preview.close')}
+              onPress={() => select(null)}
+            />
           </View>
         </View>
       </BottomSheetView>

@@ -19,7 +19,11 @@ export interface Spot extends Point {
 }
 
 export const indexSales = (sales: readonly Sale[]): SaleIndex =>
-  new Supercluster<{ sale: Sale }>({ extent: TILE_SIZE, radius: CLUSTER_RADIUS, maxZoom: MAX_ZOOM }).load(
+  new Supercluster<{ sale: Sale }>({
+    extent: TILE_SIZE,
+    radius: CLUSTER_RADIUS,
+    maxZoom: MAX_ZOOM,
+  }).load(
     sales.map(sale => ({
       type: 'Feature',
       geometry: { type: 'Point', coordinates: [sale.lng, sale.lat] },
@@ -31,19 +35,35 @@ export const indexSales = (sales: readonly Sale[]): SaleIndex =>
  * The spots in view, without the sales that are drawn apart. Those are taken out after clustering,
  * so that starring one sale moves no other marker.
  */
-export const spotsInView = (index: SaleIndex, { lat, lng, latSpan, lngSpan }: MapRegion, mapWidth: number, apartIds: ReadonlySet<string>): Spot[] => {
+export const spotsInView = (
+  index: SaleIndex,
+  { lat, lng, latSpan, lngSpan }: MapRegion,
+  mapWidth: number,
+  apartIds: ReadonlySet<string>,
+): Spot[] => {
   const featuresAt = (zoom: number): ReturnType<SaleIndex['getClusters']> =>
-    index.getClusters([lng - lngSpan * REACH, lat - latSpan * REACH, lng + lngSpan * REACH, lat + latSpan * REACH], zoom);
+    index.getClusters(
+      [lng - lngSpan * REACH, lat - latSpan * REACH, lng + lngSpan * REACH, lat + latSpan * REACH],
+      zoom,
+    );
 
-  let zoom = Math.min(MAX_ZOOM, Math.round(Math.log2((360 * mapWidth) / (TILE_SIZE * lngSpan)) - 0.25));
+  let zoom = Math.min(
+    MAX_ZOOM,
+    Math.round(Math.log2((360 * mapWidth) / (TILE_SIZE * lngSpan)) - 0.25),
+  );
   let features = featuresAt(zoom);
   while (features.length + apartIds.size > MAX_MARKERS && zoom > 0) {
     features = featuresAt(--zoom);
   }
 
   return features.flatMap(({ properties, geometry: { coordinates } }) => {
-    const members = 'cluster_id' in properties ? index.getLeaves(properties.cluster_id, Infinity).map(leaf => leaf.properties.sale) : [properties.sale];
+    const members =
+      'cluster_id' in properties
+        ? index.getLeaves(properties.cluster_id, Infinity).map(leaf => leaf.properties.sale)
+        : [properties.sale];
     const sales = members.filter(sale => !apartIds.has(sale.id));
-    return sales.length ? { key: members[0].id, lat: coordinates[1], lng: coordinates[0], sales } : [];
+    return sales.length
+      ? { key: members[0].id, lat: coordinates[1], lng: coordinates[0], sales }
+      : [];
   });
 };

@@ -3,14 +3,19 @@ import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'rea
 import type { MapCamera, MapRegion } from '../../../device/map';
 import { regionAround, regionShowing } from '../../../libs/utils/region.utils';
 import { useAppSelector } from '../../../store/hooks';
-import { selectBrowsedDate, selectKeyword, selectRadiusMi } from '../../../store/search/filters.slice';
+import {
+  selectBrowsedDate,
+  selectKeyword,
+  selectRadiusMi,
+} from '../../../store/search/filters.slice';
 import { selectFoundSales } from '../../../store/search/results.selectors';
 
 const NEIGHBORHOOD_METERS = 1_800;
 const BLOCK_METERS = 500;
 const NEAREST_BROUGHT_INTO_VIEW = 6;
 
-export const neighborhoodOf = (center: Point): MapRegion => regionAround(center, NEIGHBORHOOD_METERS);
+export const neighborhoodOf = (center: Point): MapRegion =>
+  regionAround(center, NEIGHBORHOOD_METERS);
 
 const isIn = ({ lat, lng, latSpan, lngSpan }: MapRegion, point: Point): boolean =>
   Math.abs(point.lat - lat) < latSpan / 2 && Math.abs(point.lng - lng) < lngSpan / 2;
@@ -31,11 +36,25 @@ interface FinderCamera {
 }
 
 /** Moves the camera only for a new center, a sought sale, or a new search with nothing in view. */
-export const useFinderCamera = ({ center, region, loaded, sought, onSoughtShown }: Scene): FinderCamera => {
+export const useFinderCamera = ({
+  center,
+  region,
+  loaded,
+  sought,
+  onSoughtShown,
+}: Scene): FinderCamera => {
   const cameraRef = useRef<MapCamera>(null);
   const [ready, setReady] = useState(false);
   const found = useAppSelector(selectFoundSales);
-  const searchKey = useAppSelector(state => [center.lat, center.lng, selectBrowsedDate(state), selectRadiusMi(state), selectKeyword(state)].join());
+  const searchKey = useAppSelector(state =>
+    [
+      center.lat,
+      center.lng,
+      selectBrowsedDate(state),
+      selectRadiusMi(state),
+      selectKeyword(state),
+    ].join(),
+  );
   // The camera reports a move only once it has settled, so this is where it is headed.
   const aim = useRef({ center, region, searchKey: '' });
 

@@ -13,8 +13,17 @@ export interface Selection {
 }
 
 export const useSelection = (): Selection => {
-  const [chosen, setChosen] = useState<{ saleId: string | null; groupIds: string[] }>({ saleId: null, groupIds: [] });
-  const group = useAppSelector(state => chosen.groupIds.flatMap(id => selectSalesOnMap(state).get(id) ?? []), shallowEqual);
-  const select = useCallback<Selection['select']>((saleId, groupIds) => setChosen(before => ({ saleId, groupIds: groupIds ?? before.groupIds })), []);
+  const [chosen, setChosen] = useState<{ saleId: string | null; groupIds: string[] }>({
+    saleId: null,
+    groupIds: [],
+  });
+  const group = useAppSelector(
+    state => chosen.groupIds.flatMap(id => selectSalesOnMap(state).get(id) ?? []),
+    shallowEqual,
+  );
+  const select = useCallback<Selection['select']>(
+    (saleId, groupIds) => setChosen(before => ({ saleId, groupIds: groupIds ?? before.groupIds })),
+    [],
+  );
   return { sale: group.find(sale => sale.id === chosen.saleId), group, select };
 };
