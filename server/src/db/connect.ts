@@ -1,6 +1,7 @@
 import { userInfo } from 'node:os';
-import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
+import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
+import { CamelCaseColumns } from './camelCase';
 import type { Database } from './tables';
 
 const UNKNOWN_DATABASE = '3D000';
@@ -28,7 +29,7 @@ export const openDatabase = (url: string, poolSize = 2): Database => {
 
   return new Kysely({
     dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [new CamelCaseColumns()],
   });
 };
 

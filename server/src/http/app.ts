@@ -16,6 +16,9 @@ import { loggerOptions } from './logging';
 import { sendRefusal } from './refusal';
 import { validatorCompiler } from './validation';
 
+// Each chunk is a trip to the thread pool, and a full search is about 500 kB.
+const COMPRESSED_CHUNK_BYTES = 128 * 1024;
+
 export const createApp = (settings: Settings, clock: Clock): FastifyInstance =>
   Fastify({
     logger: loggerOptions(settings),
@@ -74,8 +77,11 @@ export const registerPlugins = async (app: FastifyInstance, services: Services):
     globalDecompression: false,
     encodings: ['br', 'gzip'],
     // On a large search, higher levels cost more time than they save on the wire.
-    zlibOptions: { level: 1 },
-    brotliOptions: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } },
+    zlibOptions: { level: 1, chunkSize: COMPRESSED_CHUNK_BYTES },
+    brotliOptions: {
+      params: { [zlib.BROTLI_PARAM_QUALITY]: 1 },
+      chunkSize: COMPRESSED_CHUNK_BYTES,
+    },
   });
   await app.register(multipart, { limits: { fileSize: MAX_PHOTO_BYTES } });
   await app.register(swagger, {

@@ -55,21 +55,27 @@ export const searchSales = async (
 
   const radius = radiusMi * METERS_PER_MILE;
   const distance = metersFrom(viewer.premium ? EXACT_POINT : ROUNDED_POINT, search);
-  const stored = await services.db
+  // Ordered from the index alone, so that sales are read nearest first and only up to the limit.
+  const nearby = services.db
     .selectFrom('saleDays')
-    .innerJoin('sales', 'sales.id', 'saleDays.saleId')
-    .select(STORED_SALE)
+    .select(['saleId', distance.as('meters')])
     .where('saleDays.date', '=', date)
     .where(inBoxAround(ROUNDED_POINT, search, radius + ROUNDING_GRID_METERS))
     .where(distance, '<=', radius)
+    .orderBy('meters')
+    .orderBy('saleId');
+  const stored = await services.db
+    .selectFrom(nearby.as('nearby'))
+    .innerJoin('sales', 'sales.id', 'nearby.saleId')
+    .select(STORED_SALE)
     .where('sales.endsAt', '>=', new Date(now))
     .where(visibleTo(viewer, now))
     .where(notBlockedBy(viewer))
     .$if(q !== '', query =>
       query.where(({ fn, val }) => fn('strpos', ['sales.searchText', val(foldText(q))]), '>', 0),
     )
-    .orderBy(distance)
-    .orderBy('saleDays.saleId')
+    .orderBy('nearby.meters')
+    .orderBy('nearby.saleId')
     .limit(MAX_SEARCH_RESULTS + 1)
     .execute();
 
