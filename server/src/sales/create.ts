@@ -7,7 +7,6 @@ import {
   type SaleChange,
   type StoredSale,
 } from '@saturhaul/domain';
-import { screenSales } from '../community/screenSales';
 import { ApiError } from '../errors';
 import { checkEventJoin } from '../events/checkJoin';
 import { attachPhotos } from '../photos/attach';
@@ -68,9 +67,6 @@ const insertBatch = async (transaction: Services, sales: StoredSale[]): Promise<
     if (ownerId && photos.length > 0) {
       await attachPhotos(transaction, ownerId, { saleId: id }, photos);
     }
-  }
-  if (created.length > 0) {
-    await screenSales(transaction, created);
   }
   return created;
 };

@@ -8,6 +8,7 @@ import {
 } from '@saturhaul/domain';
 import type { Insertable } from 'kysely';
 import geohash from 'ngeohash';
+import { refuseObscenity } from '../community/contentFilter';
 import { invalid } from '../errors';
 import { addressKey } from '../geocoding/addressKey';
 import { photoName } from '../photos/urls';
@@ -49,8 +50,10 @@ const placeOf = (facts: SaleFacts): Pick<StoredSale, keyof typeof NO_PIN> => {
   };
 };
 
-/** Works out all that follows from the facts. */
+/** Checks the facts, and works out all that follows from them. */
 export const toStoredSale = (facts: SaleFacts): StoredSale => {
+  const { title, description, address } = facts;
+  refuseObscenity({ title, description, address });
   const photos = facts.photoUrls.map(photoName);
   const streetPhoto = facts.streetPhotoUrl === null ? null : photoName(facts.streetPhotoUrl);
   if (streetPhoto !== null && !photos.includes(streetPhoto)) {
@@ -61,9 +64,9 @@ export const toStoredSale = (facts: SaleFacts): StoredSale => {
     ownerId: facts.ownerId,
     kind: facts.kind,
     source: facts.source,
-    title: facts.title,
-    description: facts.description,
-    address: facts.address,
+    title,
+    description,
+    address,
     days: facts.days,
     visibility: facts.visibility,
     eventId: facts.eventId,

@@ -1,12 +1,9 @@
 import type { OwnSale, SaleChange } from '@saturhaul/domain';
-import { screenSales } from '../community/screenSales';
 import { checkEventJoin } from '../events/checkJoin';
 import { attachPhotos } from '../photos/attach';
 import { inTransaction, type Services } from '../services';
 import { requireOwnSale, viewAsOwner } from './read';
 import { dayRows, saleRow, toStoredSale } from './rows';
-
-const TEXT_FIELDS = ['title', 'description', 'address'] as const;
 
 const withChange = (before: OwnSale, change: SaleChange): OwnSale => {
   const given = Object.entries(change).filter(([, value]) => value !== undefined);
@@ -41,9 +38,6 @@ export const rewriteSale = async (
   await db.deleteFrom('saleDays').where('saleId', '=', id).execute();
   if (sale.lat !== null) {
     await db.insertInto('saleDays').values(dayRows(sale)).execute();
-  }
-  if (TEXT_FIELDS.some(field => sale[field] !== before[field])) {
-    await screenSales(transaction, [sale]);
   }
   return viewAsOwner(transaction, sale);
 };
