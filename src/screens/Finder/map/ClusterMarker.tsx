@@ -6,15 +6,15 @@ import { useDevice } from '../../../device/DeviceContext';
 import { mapColors, swatchOf } from '../../../libs/theme';
 
 interface Props extends Point, Partial<KeywordColor> {
-  spotKey: string;
+  clusterKey: string;
   count: number;
-  onPress(spotKey: string): void;
+  onPress(clusterKey: string): void;
 }
 
 const SWATCH = { fill: mapColors.cluster, ink: mapColors.lightRing };
 
 const ClusterMarkerView = ({
-  spotKey,
+  clusterKey,
   lat,
   lng,
   count,
@@ -35,7 +35,7 @@ const ClusterMarkerView = ({
           : t('finding.cluster', { count })
       }
       zIndex={10}
-      onPress={() => onPress(spotKey)}
+      onPress={() => onPress(clusterKey)}
     >
       <MarkerDisc
         swatch={SWATCH}

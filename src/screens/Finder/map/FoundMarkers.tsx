@@ -7,7 +7,7 @@ import { useStableCallback } from '../../../libs/hooks/useStableCallback';
 import { useAppSelector } from '../../../store/hooks';
 import { selectKeywordOf } from '../../../store/search/markerColor.selectors';
 import { selectBrowsedStops, selectMappedSales } from '../../../store/search/results.selectors';
-import { indexSales, spotsInView } from './cluster.utils';
+import { getVisibleClusters, indexSales } from './cluster.utils';
 import { ClusterMarker } from './ClusterMarker';
 
 interface Props {
@@ -29,37 +29,37 @@ export const FoundMarkers = ({
   const keywordOf = useAppSelector(selectKeywordOf);
   const index = useMemo(() => indexSales(sales), [sales]);
 
-  const { apart, spots } = useMemo(() => {
+  const { unclusteredSales, clusters } = useMemo(() => {
     const neverClustered = [...stops.map(stop => stop.sale), ...(selected ? [selected] : [])];
     const byId = new Map(neverClustered.map(sale => [sale.id, sale]));
     return {
-      apart: [...byId.values()],
-      spots: spotsInView(index, region, width, new Set(byId.keys())),
+      unclusteredSales: [...byId.values()],
+      clusters: getVisibleClusters(index, region, width, new Set(byId.keys())),
     };
   }, [index, region, width, stops, selected]);
 
   const pressSale = useStableCallback(onSalePress);
   const pressCluster = useStableCallback((key: string) => {
-    const spot = spots.find(candidate => candidate.key === key);
-    if (spot) {
-      onClusterPress(spot.sales);
+    const cluster = clusters.find(candidate => candidate.key === key);
+    if (cluster) {
+      onClusterPress(cluster.sales);
     }
   });
 
   // In a fixed order, since Android's map redraws a marker that moves among its siblings.
   const singles = [
-    ...apart,
-    ...spots.flatMap(spot => (spot.sales.length === 1 ? spot.sales : [])),
+    ...unclusteredSales,
+    ...clusters.flatMap(cluster => (cluster.sales.length === 1 ? cluster.sales : [])),
   ].sort((one, other) => (one.id < other.id ? -1 : 1));
 
   return (
     <>
-      {spots
-        .filter(spot => spot.sales.length > 1)
+      {clusters
+        .filter(cluster => cluster.sales.length > 1)
         .map(({ key, lat, lng, sales: members }) => (
           <ClusterMarker
             key={key}
-            spotKey={key}
+            clusterKey={key}
             lat={lat}
             lng={lng}
             count={members.length}
