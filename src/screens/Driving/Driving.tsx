@@ -1,1 +1,63 @@
-export const Driving = (): null => null;
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PillButton } from '../../components/PillButton';
+import { useDevice } from '../../device/DeviceContext';
+import { space, themedStyles } from '../../libs/theme';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { drivingStarted, selectRouteStops } from '../../store/plan';
+import type { ScreenProps } from '../../types/navigation.types';
+import { DrivingButtons } from './DrivingButtons';
+import { DrivingMap } from './DrivingMap';
+import { NextStopHeader } from './NextStopHeader';
+import { useLivePosition } from './useLivePosition';
+
+/** Has no ad, no locked control and no link to a screen with either. */
+export const Driving = ({ navigation, route }: ScreenProps<'Driving'>): ReactElement => {
+  const { date } = route.params;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const device = useDevice();
+  const insets = useSafeAreaInsets();
+  const position = useLivePosition();
+  const stops = useAppSelector(state => selectRouteStops(state, date));
+  const nextStop = stops.find(stop => !stop.visited);
+
+  useFocusEffect(useCallback(() => device.keepAwake(), [device]));
+
+  useEffect(() => {
+    dispatch(drivingStarted({ date }));
+  }, [dispatch, date]);
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <NextStopHeader
+        date={date}
+        nextStop={nextStop}
+        stopCount={stops.length}
+        position={position}
+        onExit={() => navigation.goBack()}
+      />
+      <DrivingMap stops={stops} position={position} />
+      <View style={styles.footer}>
+        {nextStop ? (
+          <DrivingButtons date={date} sale={nextStop.sale} />
+        ) : (
+          <PillButton
+            size="large"
+            label={t('route.driving.backToRoute')}
+            onPress={() => navigation.goBack()}
+          />
+        )}
+      </View>
+    </View>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  footer: { padding: space.md },
+}));

@@ -20,10 +20,10 @@ export const createPlanReducer = ({ storage }: Device): Reducer<PlanState> =>
 
 export { openDirections } from './directions.thunks';
 export * from './marks.thunks';
-export { optimizeRoute } from './optimize.thunks';
+export { optimizeRoute, selectIsOptimizeLocked } from './optimize.thunks';
 export { listenForPlan } from './plan.listeners';
 export * from './plan.selectors';
 export { dismissRefusal } from './queue.thunks';
 export * from './route.thunks';
-export { selectSyncFailed } from './sync.slice';
+export { selectSyncError, selectSyncRunning } from './sync.slice';
 export { describeRefusal, syncPlan } from './sync.thunks';

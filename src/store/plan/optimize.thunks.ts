@@ -30,7 +30,7 @@ import { canCallAs, inTurn, sendThenPull } from './sync.thunks';
 
 const LEAST_SHOWN_METERS = METERS_PER_MILE / 10;
 
-const isLocked = (state: RootState, date: string): boolean =>
+export const selectIsOptimizeLocked = (state: RootState, date: string): boolean =>
   !mayOptimize(selectUnvisitedStops(state, date).length, selectIsPremium(state));
 
 const describeSaving = (meters: number): string =>
@@ -93,10 +93,11 @@ export const optimizeRoute =
   (date: string): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
     const userId = selectUserId(getState());
-    const isBarred = (): boolean => !selectSignedIn(getState()) || isLocked(getState(), date);
+    const isBarred = (): boolean =>
+      !selectSignedIn(getState()) || selectIsOptimizeLocked(getState(), date);
     const clearTheWay = async (): Promise<boolean> =>
       (await dispatch(requireSignIn())) &&
-      (!isLocked(getState(), date) || (await dispatch(requirePremium('optimize')))) &&
+      (!selectIsOptimizeLocked(getState(), date) || (await dispatch(requirePremium('optimize')))) &&
       selectUserId(getState()) === userId;
 
     if (!userId || !(await clearTheWay())) {

@@ -28,14 +28,13 @@ export const addStops = (date: string, sales: readonly Sale[]): AppThunk<Promise
 export const reorderStops = (date: string, stopIds: string[]): AppThunk<Promise<boolean>> =>
   queueChange({ date, route: { stopIds, orderOnly: true } });
 
-/** `place` counts from 0. */
 export const moveStop =
-  (date: string, saleId: string, place: number): AppThunk<Promise<boolean>> =>
+  (date: string, saleId: string, index: number): AppThunk<Promise<boolean>> =>
   (dispatch, getState) => {
     const stopIds = selectRouteStops(getState(), date)
       .map(stop => stop.sale.id)
       .filter(id => id !== saleId);
-    stopIds.splice(place, 0, saleId);
+    stopIds.splice(index, 0, saleId);
     return dispatch(reorderStops(date, stopIds));
   };
 
@@ -45,12 +44,12 @@ export const dropStop = (date: string, saleId: string): AppThunk<Promise<boolean
 export const unstarStop =
   (date: string, sale: Sale): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
-    const place = selectRouteStops(getState(), date).findIndex(stop => stop.sale.id === sale.id);
-    const putBack = async (): Promise<boolean> =>
+    const index = selectRouteStops(getState(), date).findIndex(stop => stop.sale.id === sale.id);
+    const restoreStop = async (): Promise<boolean> =>
       (await dispatch(queueChange({ saleId: sale.id, mark: { starred: true, date } }, [sale]))) &&
-      dispatch(moveStop(date, sale.id, place));
+      dispatch(moveStop(date, sale.id, index));
     if (await dispatch(dropStop(date, sale.id))) {
-      dispatch(showUndoable(i18n.t('route.stop.unstarred', { title: sale.title }), putBack));
+      dispatch(showUndoable(i18n.t('route.stop.unstarred', { title: sale.title }), restoreStop));
     }
   };
 

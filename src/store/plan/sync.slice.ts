@@ -1,5 +1,7 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { RootState } from '../../types/store.types';
+import { selectOnline, wentOnline } from '../phone/phone.slice';
+import { selectSignedIn, signedIn } from '../session/session.slice';
 
 export interface SyncState {
   running: boolean;
@@ -19,9 +21,22 @@ export const syncSlice = createSlice({
       failed: !synced,
     }),
   },
+  // Each of these starts a new sync, so the previous failure is stale.
+  extraReducers: builder =>
+    builder.addMatcher(isAnyOf(wentOnline, signedIn), state => ({ ...state, failed: false })),
 });
 
 export const { syncBegan, syncEnded } = syncSlice.actions;
 
 export const selectSyncRunning = (state: RootState): boolean => state.plan.sync.running;
-export const selectSyncFailed = (state: RootState): boolean => state.plan.sync.failed;
+
+/** Why the plan can't sync at present, or null if it can. */
+export const selectSyncError = (state: RootState): 'signedOut' | 'offline' | 'failed' | null => {
+  if (!selectSignedIn(state)) {
+    return 'signedOut';
+  }
+  if (!selectOnline(state)) {
+    return 'offline';
+  }
+  return state.plan.sync.failed ? 'failed' : null;
+};
