@@ -4,10 +4,9 @@ import { createServer as createHttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { DAY_MS } from '@saturhaul/domain';
-import { createServer, findOrCreateUser, parseSettings, startSession } from '@saturhaul/server';
+import { createServer, parseSettings } from '@saturhaul/server';
 import { startMailCatcher } from '../../dev/mail/catcher';
-import { apiClient } from './client';
+import { createAccountHelpers } from './accounts';
 import { controlledClock } from './clock';
 import { createTestDatabase } from './database';
 
@@ -59,22 +58,6 @@ export const startBackend = async ({ settings, now }: BackendOptions = {}) => {
   await app.ready();
   http.on('request', app.routing);
 
-  let accounts = 0;
-  const nextEmail = () => `user${++accounts}@example.com`;
-
-  /** A client with a new session, skipping the mail. The same address again is a second device. */
-  const signIn = async (email = nextEmail()) => {
-    const session = await startSession(services, await findOrCreateUser(services, email));
-    return { ...apiClient(url, session.token), ...session };
-  };
-
-  const setPremium = (userId: string, until: number | null = clock.now() + 365 * DAY_MS) =>
-    services.db
-      .updateTable('users')
-      .set({ premiumUntil: until === null ? null : new Date(until) })
-      .where('id', '=', userId)
-      .execute();
-
   return {
     url,
     app,
@@ -82,13 +65,7 @@ export const startBackend = async ({ settings, now }: BackendOptions = {}) => {
     db: services.db,
     clock,
     mail: surroundings.mail,
-    guest: apiClient(url),
-    signIn,
-    setPremium,
-    async signInPremium(email = nextEmail()) {
-      await setPremium((await findOrCreateUser(services, email)).id);
-      return signIn(email);
-    },
+    ...createAccountHelpers(services, url),
     async close() {
       http.close().closeAllConnections();
       await server.close();

@@ -1,3 +1,4 @@
+export * from './accounts';
 export * from './assertions';
 export * from './backend';
 export * from './client';
