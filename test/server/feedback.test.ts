@@ -74,14 +74,21 @@ test('guests and the seller can neither rate nor warn, and bad input changes not
   assert.deepEqual(await read(), { ratingSum: 0, ratingCount: 0, ownStars: null, warnings: [] });
 });
 
-test('warnings are public, newest first, once each and without an e-mail address', async () => {
+test('warnings are public, sorted newest first and deduplicated', async () => {
   const { shopper, warn, read } = await scene();
-  await Promise.all([warn(shopper, ' No parking '), warn(shopper, 'No parking')]);
+  await Promise.all([warn(shopper, ' No\n\nparking '), warn(shopper, 'No parking')]);
   backend.clock.advance(1);
   await warn(shopper, 'Loose dog');
 
   assert.deepEqual(texts(await read()), ['Loose dog', 'No parking']);
-  assert.doesNotMatch(JSON.stringify(await read()), /@/);
+});
+
+test("a warning's userId is returned only to its author", async () => {
+  const { shopper, warn, read } = await scene();
+  await warn(shopper, 'Loose dog');
+
+  assert.doesNotMatch(JSON.stringify(await read()), new RegExp(`@|${shopper.user.id}`));
+  assert.equal((await read(shopper)).warnings[0].userId, shopper.user.id);
 });
 
 test('one account leaves at most five warnings on a sale', async () => {
@@ -143,17 +150,17 @@ test("a block hides the author's sales and warnings from one user, until it is u
   const { blocks } = await shopper.ok('POST', '/blocks', { kind: 'sale', id: pestsSale.id });
   assert.deepEqual(blocks, [
     {
-      authorId: pest.user.id,
+      id: blocks[0].id,
       kind: 'warning',
       excerpt: warning.text,
       createdAt: warning.createdAt,
     },
   ]);
-  assert.deepEqual(await pest.ok('DELETE', `/blocks/${pest.user.id}`), { blocks: [] });
+  assert.deepEqual(await pest.ok('DELETE', `/blocks/${blocks[0].id}`), { blocks: [] });
   assert.deepEqual(await sees(shopper), [false, false]);
   assert.deepEqual(await sees(backend.guest), [true, true]);
 
-  assert.deepEqual(await shopper.ok('DELETE', `/blocks/${pest.user.id}`), { blocks: [] });
+  assert.deepEqual(await shopper.ok('DELETE', `/blocks/${blocks[0].id}`), { blocks: [] });
   assert.deepEqual(await sees(shopper), [true, true]);
 });
 

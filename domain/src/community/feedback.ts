@@ -2,20 +2,25 @@ import { z } from 'zod';
 import { MAX_LENGTH } from '../rules/limits';
 import { idSchema, instantSchema, textSchema } from '../shapes/fields';
 
-export const MAX_STARS = 5;
+export const RATING_VALUES = [1, 2, 3, 4, 5];
 
-const starsSchema = z.int().min(1).max(MAX_STARS);
+const starsSchema = z.int().min(1).max(RATING_VALUES.length);
 
 export const newRatingSchema = z.object({ stars: starsSchema });
 
+const collapseWhitespace = (text: string): string => text.replace(/\s+/g, ' ').trim();
+
 export const newWarningSchema = z.object({
-  text: textSchema(MAX_LENGTH.warning).trim().min(1, 'Say what other shoppers should know.'),
+  text: textSchema(MAX_LENGTH.warning)
+    .overwrite(collapseWhitespace)
+    .min(1, 'Say what other shoppers should know.'),
 });
 
 const warningSchema = z.object({
   id: idSchema,
   saleId: idSchema,
-  userId: idSchema,
+  /** Null unless the viewer is the author: matched to a sale's `ownerId`, it reveals an address. */
+  userId: idSchema.nullable(),
   text: z.string(),
   createdAt: instantSchema,
 });

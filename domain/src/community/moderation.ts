@@ -16,7 +16,7 @@ export type Report = z.infer<typeof reportSchema>;
 
 /** People have no public names, so a block keeps the post that led to it. */
 const blockSchema = z.object({
-  authorId: idSchema,
+  id: idSchema,
   kind: postSchema.shape.kind,
   excerpt: z.string(),
   createdAt: instantSchema,

@@ -6,7 +6,7 @@ import { requireOthersPost } from './posts';
 export const listBlocks = async ({ db }: Services, user: User): Promise<BlockList> => {
   const blocks = await db
     .selectFrom('blocks')
-    .select(['authorId', 'kind', 'excerpt', 'createdAt'])
+    .select(['id', 'kind', 'excerpt', 'createdAt'])
     .where('userId', '=', user.id)
     .orderBy('createdAt', 'desc')
     .execute();
@@ -31,14 +31,14 @@ export const blockAuthor = async (
   return listBlocks(services, user);
 };
 
-export const unblock = async (
+export const deleteBlock = async (
   services: Services,
   user: User,
-  authorId: string,
+  blockId: string,
 ): Promise<BlockList> => {
   await services.db
     .deleteFrom('blocks')
-    .where(eb => eb.and({ userId: user.id, authorId }))
+    .where(eb => eb.and({ id: blockId, userId: user.id }))
     .execute();
   return listBlocks(services, user);
 };

@@ -37,7 +37,11 @@ export const readFeedback = async (
     ratingSum,
     ratingCount,
     ownStars: ownRating?.stars ?? null,
-    warnings: warnings.map(row => ({ ...row, createdAt: row.createdAt.toISOString() })),
+    warnings: warnings.map(row => ({
+      ...row,
+      userId: row.userId === viewer.userId ? row.userId : null,
+      createdAt: row.createdAt.toISOString(),
+    })),
   };
 };
 

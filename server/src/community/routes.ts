@@ -11,7 +11,7 @@ import {
 import { requireUser, SIGNED_IN, viewerOf } from '../auth/access';
 import type { Routes } from '../services';
 import { alertRoutes } from './alerts/routes';
-import { blockAuthor, listBlocks, unblock } from './blocks';
+import { blockAuthor, deleteBlock, listBlocks } from './blocks';
 import { addWarning, deleteWarning, rateSale, readFeedback } from './feedback';
 import { reportPost } from './posts';
 import { runningSponsorCards } from './sponsorCards';
@@ -59,7 +59,7 @@ export const communityRoutes: Routes = async (app, { services }) => {
   );
 
   app.delete('/blocks/:id', { schema: { ...ANSWERS_BLOCKS, params: idParamsSchema } }, request =>
-    unblock(services, requireUser(request), request.params.id),
+    deleteBlock(services, requireUser(request), request.params.id),
   );
 
   app.get('/ads', { schema: { response: { 200: adListSchema } } }, async request => ({

@@ -19,7 +19,7 @@ export interface CommunityTables {
     warningId: string | null;
     reason: ReportReason;
   };
-  blocks: { kind: Generated<Block['kind']>; excerpt: Generated<string> };
+  blocks: { id: Generated<string>; kind: Generated<Block['kind']>; excerpt: Generated<string> };
   sponsorCards: Omit<SponsorCard, 'id'> & {
     id: Generated<string>;
     createdAt: Date;

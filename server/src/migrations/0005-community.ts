@@ -46,6 +46,7 @@ export const up = async (db: Kysely<unknown>): Promise<void> => {
     create index on reports (user_id);
 
     alter table blocks
+      add column id uuid not null default gen_random_uuid(),
       add column kind text not null default 'sale',
       add column excerpt text not null default '';
 
