@@ -1,3 +1,4 @@
+export * from './audience';
 export * from './event';
 export * from './outline';
 export * from './sign';

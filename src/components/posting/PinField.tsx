@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { getValidPin } from '../../libs/utils/pin.utils';
+import type { Posting } from '../../types/posting.types';
+import { PinPicker } from '../PinPicker/PinPicker';
+import { usePostingField } from './usePostingField';
+
+export const PinField = ({ isArea }: { isArea: boolean }): ReactElement => {
+  const { value: pin, onChange, error, containerRef } = usePostingField('pin');
+  const [address, kind] = useWatch<Posting, ['address', 'kind']>({ name: ['address', 'kind'] });
+  return (
+    <View ref={containerRef} collapsable={false}>
+      <PinPicker
+        address={address}
+        pin={getValidPin({ pin, address })}
+        kind={kind}
+        isArea={isArea}
+        hasError={error !== undefined}
+        onChange={point => onChange({ ...point, address })}
+      />
+    </View>
+  );
+};
