@@ -4,11 +4,10 @@ import { resolve } from 'node:path';
 import { z } from 'zod';
 import { loadAddresses } from '../geocoding/loadAddresses';
 import { defineCommand } from './command';
-import { say } from './terminal';
 
 const PROGRESS_INTERVAL_MS = 1000;
 
-const tally = ({ loaded, skipped }: { loaded: number; skipped: number }): string =>
+const formatRowCounts = ({ loaded, skipped }: { loaded: number; skipped: number }): string =>
   `${loaded.toLocaleString('en')} loaded, ${skipped.toLocaleString('en')} skipped`;
 
 export const addressCommands = {
@@ -17,7 +16,7 @@ export const addressCommands = {
     summary: 'Load a CSV with the columns number, street, city, region, postcode, lat and lon.',
     input: z.object({ file: z.string() }),
     positional: 'file',
-    run: async ({ db, clock }, { file }) => {
+    run: async ({ db, clock }, { file }, printLines) => {
       // npm runs its scripts in the project's root, wherever it was called.
       const path = resolve(process.env.INIT_CWD ?? '.', file);
       const { size } = await stat(path);
@@ -27,10 +26,13 @@ export const addressCommands = {
         if (clock.now() - shownAt >= PROGRESS_INTERVAL_MS) {
           shownAt = clock.now();
           // A pipe has no size.
-          say(tally(progress) + (size ? ` (${Math.floor((100 * csv.bytesRead) / size)}%)` : ''));
+          printLines(
+            formatRowCounts(progress) +
+              (size ? ` (${Math.floor((100 * csv.bytesRead) / size)}%)` : ''),
+          );
         }
       });
-      say(`Done: ${tally(total)}.`);
+      printLines(`Done: ${formatRowCounts(total)}.`);
     },
   }),
 };

@@ -1,19 +1,22 @@
 import { parseArgs } from 'node:util';
 import type { z } from 'zod';
 import type { Services } from '../services';
+import type { PrintLines } from './terminal';
+
+export type RunCommand = (services: Services, printLines: PrintLines) => Promise<void>;
 
 export interface Command {
   usage: string;
   summary: string;
-  /** Checks the arguments, before anything is opened, and gives the work. */
-  prepare(args: string[]): (services: Services) => Promise<void>;
+  /** Throws if `args` are invalid, before the database is opened. */
+  parseArguments(args: string[]): RunCommand;
 }
 
 interface Definition<Input extends z.ZodObject> extends Pick<Command, 'usage' | 'summary'> {
   /** Each field is an option such as `--url`, apart from the one that `positional` names. */
   input: Input;
   positional?: keyof Input['shape'] & string;
-  run(services: Services, input: z.infer<Input>): Promise<void>;
+  run(services: Services, input: z.infer<Input>, printLines: PrintLines): Promise<void>;
 }
 
 export const defineCommand = <Input extends z.ZodObject>({
@@ -23,7 +26,7 @@ export const defineCommand = <Input extends z.ZodObject>({
   ...help
 }: Definition<Input>): Command => ({
   ...help,
-  prepare: args => {
+  parseArguments: args => {
     const names = Object.keys(input.shape).filter(name => name !== positional);
     const options = Object.fromEntries(names.map(name => [name, { type: 'string' } as const]));
     const { values, positionals } = parseArgs({ args, options, allowPositionals: !!positional });
@@ -38,6 +41,6 @@ export const defineCommand = <Input extends z.ZodObject>({
       const [{ path, message }] = error.issues;
       throw new Error(`Check the ${path.join('.')}. ${message}`);
     }
-    return services => run(services, data);
+    return (services, printLines) => run(services, data, printLines);
   },
 });

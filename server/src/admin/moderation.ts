@@ -5,9 +5,8 @@ import { eraseSales } from '../sales/remove';
 import type { Services } from '../services';
 import { defineCommand } from './command';
 import { reviewQueue } from './reviewQueue';
-import { say } from './terminal';
 
-const kindOf = async ({ db }: Services, id: string): Promise<Post['kind']> => {
+const getPostKind = async ({ db }: Services, id: string): Promise<Post['kind']> => {
   for (const kind of ['sale', 'warning'] as const) {
     if (await db.selectFrom(`${kind}s`).select('id').where('id', '=', id).executeTakeFirst()) {
       return kind;
@@ -21,10 +20,12 @@ export const moderationCommands = {
     usage: '',
     summary: 'Show flagged and reported sales and warnings.',
     input: z.object(),
-    run: async services => {
+    run: async (services, _input, printLines) => {
       const entries = await reviewQueue(services);
-      entries.forEach(lines => say(...lines, ''));
-      say(entries.length > 0 ? `${entries.length} to clear or remove.` : 'Nothing to review.');
+      entries.forEach(lines => printLines(...lines, ''));
+      printLines(
+        entries.length > 0 ? `${entries.length} to clear or remove.` : 'Nothing to review.',
+      );
     },
   }),
 
@@ -33,14 +34,14 @@ export const moderationCommands = {
     summary: 'Keep a sale or warning, and drop its flag and reports.',
     input: idParamsSchema,
     positional: 'id',
-    run: async (services, { id }) => {
+    run: async (services, { id }, printLines) => {
       const { db } = services;
-      const kind = await kindOf(services, id);
+      const kind = await getPostKind(services, id);
       await db.deleteFrom('reports').where(`${kind}Id`, '=', id).execute();
       if (kind === 'sale') {
         await db.updateTable('warnings').set({ reviewed: true }).where('saleId', '=', id).execute();
       }
-      say(`Cleared the ${kind}.`);
+      printLines(`Cleared the ${kind}.`);
     },
   }),
 
@@ -49,15 +50,15 @@ export const moderationCommands = {
     summary: 'Delete a sale with its photos, or a warning, for good.',
     input: idParamsSchema,
     positional: 'id',
-    run: async (services, { id }) => {
-      const kind = await kindOf(services, id);
+    run: async (services, { id }, printLines) => {
+      const kind = await getPostKind(services, id);
       if (kind === 'sale') {
         await eraseSales(services, [id]);
         await sweepPhotos(services);
       } else {
         await services.db.deleteFrom('warnings').where('id', '=', id).execute();
       }
-      say(`Removed the ${kind}.`);
+      printLines(`Removed the ${kind}.`);
     },
   }),
 };

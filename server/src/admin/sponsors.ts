@@ -2,22 +2,25 @@ import { dateSchema, DAY_MS, idParamsSchema, newSponsorCardSchema, toIso } from 
 import { z } from 'zod';
 import { runningSponsorCards } from '../community/sponsorCards';
 import { defineCommand } from './command';
-import { say } from './terminal';
 
-const lastDay = (endsAt: Date): string => toIso(endsAt.getTime() - DAY_MS).slice(0, 10);
+const formatLastDay = (endsAt: Date): string => toIso(endsAt.getTime() - DAY_MS).slice(0, 10);
 
 export const sponsorCommands = {
   sponsors: defineCommand({
     usage: '',
     summary: 'Show the sponsor cards that are running.',
     input: z.object(),
-    run: async services => {
+    run: async (services, _input, printLines) => {
       const cards = await runningSponsorCards(services);
       for (const { id, sponsor, headline, text, url, endsAt } of cards) {
         const details = [sponsor, headline, text, url].map(line => `  ${line}`);
-        say(`Card ${id}, ${endsAt ? `through ${lastDay(endsAt)}` : 'until ended'}`, ...details, '');
+        printLines(
+          `Card ${id}, ${endsAt ? `through ${formatLastDay(endsAt)}` : 'until ended'}`,
+          ...details,
+          '',
+        );
       }
-      say(`${cards.length} running.`);
+      printLines(`${cards.length} running.`);
     },
   }),
 
@@ -25,7 +28,7 @@ export const sponsorCommands = {
     usage: '--sponsor NAME --headline TEXT --text TEXT --url URL [--last-day YYYY-MM-DD]',
     summary: 'Start showing a sponsor card to free users.',
     input: newSponsorCardSchema.extend({ 'last-day': dateSchema.optional() }),
-    run: async ({ db, clock }, { 'last-day': day, ...card }) => {
+    run: async ({ db, clock }, { 'last-day': day, ...card }, printLines) => {
       const createdAt = new Date(clock.now());
       const endsAt = day ? new Date(Date.parse(day) + DAY_MS) : null;
       if (endsAt && endsAt <= createdAt) {
@@ -36,7 +39,7 @@ export const sponsorCommands = {
         .values({ ...card, createdAt, endsAt })
         .returning('id')
         .executeTakeFirstOrThrow();
-      say(`Added card ${id}.`);
+      printLines(`Added card ${id}.`);
     },
   }),
 
@@ -45,13 +48,13 @@ export const sponsorCommands = {
     summary: 'Stop showing a sponsor card.',
     input: idParamsSchema,
     positional: 'id',
-    run: async ({ db }, { id }) => {
+    run: async ({ db }, { id }, printLines) => {
       const { sponsor } = await db
         .deleteFrom('sponsorCards')
         .where('id', '=', id)
         .returning('sponsor')
         .executeTakeFirstOrThrow(() => new Error(`No sponsor card has the id ${id}.`));
-      say(`Ended the card of ${sponsor}.`);
+      printLines(`Ended the card of ${sponsor}.`);
     },
   }),
 };
