@@ -1,4 +1,4 @@
-export * from './heat';
-export * from './outing';
+export * from './heatmap';
+export * from './segment';
 export * from './shapes';
 export * from './totals';

@@ -4,35 +4,38 @@ import { dateSchema, instantSchema, pointSchema } from '../shapes/fields';
 import { saleSchema } from '../shapes/sale';
 
 export const MAX_TRACK_POINTS = 2000;
-export const MAX_OUTING_MS = DAY_MS;
+export const MAX_SEGMENT_MS = DAY_MS;
 
 const epochMs = z.int().nonnegative();
 
 const trackPointSchema = pointSchema.extend({ at: epochMs });
 export type TrackPoint = z.infer<typeof trackPointSchema>;
 
-/** What one phone recorded between a hunt's start and end. A date's hunt sums up its outings. */
-export const outingSchema = z
+/** One uninterrupted recording by one device. A date's `Hunt` aggregates its segments. */
+export const huntSegmentSchema = z
   .object({
     startedAt: epochMs,
-    /** The latest tap or move, while the outing goes on. */
+    /** The time of the latest route action or track point. It advances during recording. */
     endedAt: epochMs,
     track: z.array(trackPointSchema).max(MAX_TRACK_POINTS),
   })
   .refine(
-    ({ startedAt, endedAt }) => endedAt >= startedAt && endedAt - startedAt <= MAX_OUTING_MS,
+    ({ startedAt, endedAt }) => endedAt >= startedAt && endedAt - startedAt <= MAX_SEGMENT_MS,
     {
       path: ['endedAt'],
-      error: 'End within a day after the start.',
+      error: 'endedAt must be 0 to 24 hours after startedAt.',
     },
   )
   .refine(
     ({ startedAt, endedAt, track }) =>
       track.every(({ at }, index) => at >= (track[index - 1]?.at ?? startedAt) && at <= endedAt),
-    { path: ['track'], error: 'List only points between the start and the end, in order.' },
+    {
+      path: ['track'],
+      error: 'track must be sorted by time and lie between startedAt and endedAt.',
+    },
   );
-export type Outing = z.infer<typeof outingSchema>;
-export type TimeSpan = Pick<Outing, 'startedAt' | 'endedAt'>;
+export type HuntSegment = z.infer<typeof huntSegmentSchema>;
+export type TimeInterval = Pick<HuntSegment, 'startedAt' | 'endedAt'>;
 
 export const huntSchema = z.object({
   date: dateSchema,
@@ -53,8 +56,10 @@ export type Heatmap = z.infer<typeof heatmapSchema>;
 export const HISTORY_LISTS = ['viewed', 'visited', 'hidden'] as const;
 export type HistoryList = (typeof HISTORY_LISTS)[number];
 
+/** Each entry's `at` is the time of the latest view, visit or hide. */
 export const historyPageSchema = z.object({
   entries: z.array(z.object({ sale: saleSchema, at: instantSchema })),
   nextOffset: z.int().nullable(),
 });
 export type HistoryPage = z.infer<typeof historyPageSchema>;
+export type HistoryEntry = HistoryPage['entries'][number];

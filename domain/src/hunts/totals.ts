@@ -1,82 +1,92 @@
 import { metersBetween, pathMeters, type Point } from '../rules/geo';
 import { MINUTE_MS } from '../rules/time';
-import { HUNT_IDLE_MS } from './outing';
-import type { Hunt, Outing, TimeSpan } from './shapes';
+import { HUNT_IDLE_TIMEOUT_MS } from './segment';
+import type { Hunt, HuntSegment, TimeInterval } from './shapes';
 
-/** A check-off. It has no point once its sale is removed. */
+/** A check-off. `point` is undefined once the sale is removed. */
 export interface Visit {
   at: number;
   point?: Point;
 }
 
-/** A date's outings, with what two phones recorded at the same time counted once. */
-export interface Recorded {
-  spans: TimeSpan[];
+/** The union of a date's segments. Time that two devices both recorded counts once. */
+export interface MergedSegments {
+  intervals: TimeInterval[];
   meters: number;
 }
 
-export const NOTHING_RECORDED: Recorded = { spans: [], meters: 0 };
+export const NO_SEGMENTS: MergedSegments = { intervals: [], meters: 0 };
 
-const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
+const sumValues = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 
-const unionOf = (spans: readonly TimeSpan[]): TimeSpan[] => {
-  const union: TimeSpan[] = [];
-  for (const { startedAt, endedAt } of [...spans].sort((a, b) => a.startedAt - b.startedAt)) {
-    const last = union.at(-1);
-    if (last && startedAt <= last.endedAt) {
-      last.endedAt = Math.max(last.endedAt, endedAt);
+const mergeIntervals = (intervals: readonly TimeInterval[]): TimeInterval[] => {
+  const merged: TimeInterval[] = [];
+  for (const { startedAt, endedAt } of [...intervals].sort((a, b) => a.startedAt - b.startedAt)) {
+    const previous = merged.at(-1);
+    if (previous && startedAt <= previous.endedAt) {
+      previous.endedAt = Math.max(previous.endedAt, endedAt);
     } else {
-      union.push({ startedAt, endedAt });
+      merged.push({ startedAt, endedAt });
     }
   }
-  return union;
+  return merged;
 };
 
-const shareOutside = (union: readonly TimeSpan[], from: number, to: number): number => {
-  const overlaps = union.map(({ startedAt, endedAt }) =>
-    Math.max(0, Math.min(to, endedAt) - Math.max(from, startedAt)),
+/** The fraction of the time from `start` to `end` that lies outside the disjoint `intervals`. */
+const getUncoveredFraction = (
+  intervals: readonly TimeInterval[],
+  start: number,
+  end: number,
+): number => {
+  const overlaps = intervals.map(({ startedAt, endedAt }) =>
+    Math.max(0, Math.min(end, endedAt) - Math.max(start, startedAt)),
   );
-  return to > from ? 1 - sum(overlaps) / (to - from) : 0;
+  return end > start ? 1 - sumValues(overlaps) / (end - start) : 0;
 };
 
-/** The longest track counts in full. Each other adds only the time that no longer one covers. */
-export const mergeOutings = (outings: readonly Outing[]): Recorded => {
-  const longestFirst = outings
-    .map(({ track }) => ({ track, length: pathMeters(track) }))
-    .filter(({ length }) => length > 0)
-    .sort((a, b) => b.length - a.length);
-  let covered: TimeSpan[] = [];
+/** The longest track counts in full. Each other counts only for time that no longer track covers. */
+export const mergeSegments = (segments: readonly HuntSegment[]): MergedSegments => {
+  const longestFirst = segments
+    .map(({ track }) => ({ track, trackMeters: pathMeters(track) }))
+    .filter(({ trackMeters }) => trackMeters > 0)
+    .sort((a, b) => b.trackMeters - a.trackMeters);
+  let coveredIntervals: TimeInterval[] = [];
   let meters = 0;
   for (const { track } of longestFirst) {
     for (let index = 1; index < track.length; index++) {
       const [from, to] = [track[index - 1], track[index]];
-      meters += metersBetween(from, to) * shareOutside(covered, from.at, to.at);
+      meters += metersBetween(from, to) * getUncoveredFraction(coveredIntervals, from.at, to.at);
     }
-    const span = { startedAt: track[0].at, endedAt: track[track.length - 1].at };
-    covered = unionOf([...covered, span]);
+    const trackInterval = { startedAt: track[0].at, endedAt: track[track.length - 1].at };
+    coveredIntervals = mergeIntervals([...coveredIntervals, trackInterval]);
   }
-  return { spans: unionOf(outings), meters };
+  return { intervals: mergeIntervals(segments), meters };
 };
 
-/** Check-offs fill in for what no phone recorded, as when location is denied. */
-export const sumUpHunt = (date: string, recorded: Recorded, visits: readonly Visit[]): Hunt => {
-  const inOrder = [...visits].sort((a, b) => a.at - b.at);
-  const betweenVisits = inOrder
+/** `visits` give a lower bound on distance and time, for hunts with a sparse track or none. */
+export const summarizeHunt = (
+  date: string,
+  mergedSegments: MergedSegments,
+  visits: readonly Visit[],
+): Hunt => {
+  const sortedVisits = [...visits].sort((a, b) => a.at - b.at);
+  const visitIntervals = sortedVisits
     .slice(1)
-    .map(({ at }, index) => ({ startedAt: inOrder[index].at, endedAt: at }))
-    .filter(({ startedAt, endedAt }) => endedAt - startedAt < HUNT_IDLE_MS);
-  const spans = unionOf([...recorded.spans, ...betweenVisits]);
-  const meters = Math.max(recorded.meters, pathMeters(inOrder.flatMap(({ point }) => point ?? [])));
+    .map(({ at }, index) => ({ startedAt: sortedVisits[index].at, endedAt: at }))
+    .filter(({ startedAt, endedAt }) => endedAt - startedAt < HUNT_IDLE_TIMEOUT_MS);
+  const intervals = mergeIntervals([...mergedSegments.intervals, ...visitIntervals]);
+  const durationMs = sumValues(intervals.map(({ startedAt, endedAt }) => endedAt - startedAt));
+  const visitPathMeters = pathMeters(sortedVisits.flatMap(({ point }) => point ?? []));
   return {
     date,
     visited: visits.length,
-    km: Math.round(meters) / 1000,
-    minutes: Math.round(sum(spans.map(span => span.endedAt - span.startedAt)) / MINUTE_MS),
+    km: Math.round(Math.max(mergedSegments.meters, visitPathMeters)) / 1000,
+    minutes: Math.round(durationMs / MINUTE_MS),
   };
 };
 
-/** Latest first, without the dates on which the user went nowhere. */
-export const huntsWorthListing = (hunts: readonly Hunt[]): Hunt[] =>
+/** Drops hunts with no visit and no distance, and sorts the rest by date, descending. */
+export const listNonEmptyHunts = (hunts: readonly Hunt[]): Hunt[] =>
   hunts
     .filter(({ visited, km }) => visited > 0 || km > 0)
     .sort((a, b) => (a.date < b.date ? 1 : -1));

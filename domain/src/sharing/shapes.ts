@@ -3,14 +3,14 @@ import { routeSchema } from '../plan/shapes';
 import { dateSchema } from '../shapes/fields';
 import { saleSchema } from '../shapes/sale';
 
-/** The sharer's own route, once it has a link. */
+/** The response of `POST /routes/:date/share`: the sharer's own route, with its token. */
 export const linkedRouteSchema = routeSchema.extend({
   shareToken: z.string(),
-  /** How many of its stops other people may not see at present. */
-  leftOutCount: z.int(),
+  /** The number of stops that a guest may not see at present. */
+  omittedStopCount: z.int(),
 });
 export type LinkedRoute = z.infer<typeof linkedRouteSchema>;
 
-/** All that a link shows: nothing of the sharer, their notes or their progress. */
+/** All that a link exposes. It excludes the sharer's identity, notes and check-offs. */
 export const sharedRouteSchema = z.object({ date: dateSchema, stops: z.array(saleSchema) });
 export type SharedRoute = z.infer<typeof sharedRouteSchema>;

@@ -10,7 +10,6 @@ import type { ImportsTables } from '../imports/tables';
 import type { PhotosTables } from '../photos/tables';
 import type { PlanTables } from '../plan/tables';
 import type { SalesTables } from '../sales/tables';
-import type { SharingTables } from '../sharing/tables';
 import type { StatsTables } from '../stats/tables';
 import type { UnlistedTables } from '../unlisted/tables';
 
@@ -25,7 +24,6 @@ export type Tables = AccountsTables &
   GeocodingTables &
   ImportsTables &
   EventsTables &
-  SharingTables &
   HuntsTables &
   UnlistedTables;
 

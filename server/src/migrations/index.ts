@@ -7,9 +7,8 @@ import * as community from './0005-community';
 import * as geocoding from './0006-geocoding';
 import * as imports from './0007-imports';
 import * as events from './0008-events';
-import * as sharing from './0009-sharing';
-import * as hunts from './0010-hunts';
-import * as unlisted from './0011-unlisted';
+import * as hunts from './0009-hunts';
+import * as unlisted from './0010-unlisted';
 
 /** They run in name order. A released migration never changes; add another. */
 export const migrations: Record<string, Migration> = {
@@ -21,7 +20,6 @@ export const migrations: Record<string, Migration> = {
   '0006-geocoding': geocoding,
   '0007-imports': imports,
   '0008-events': events,
-  '0009-sharing': sharing,
-  '0010-hunts': hunts,
-  '0011-unlisted': unlisted,
+  '0009-hunts': hunts,
+  '0010-unlisted': unlisted,
 };

@@ -6,10 +6,12 @@ import { notFound } from '../../errors';
 import { requireEventPage } from '../../events/read';
 import { loadSales, requireSale } from '../../sales/read';
 import type { Routes } from '../../services';
+import { readSharedRoute } from '../../sharing/read';
 import { countTap, visitorOf } from '../../stats/count';
 import { text } from '../text';
 import { sendPage } from '../ui/page';
 import { eventPage } from './eventPage';
+import { renderRoutePage } from './routePage';
 import { salePage } from './salePage';
 
 const LINK = { schema: { params: z.object({ token: z.string() }) } };
@@ -22,8 +24,10 @@ export const sharedRoutes: Routes = async (app, { services }) => {
   app.get('/s/:token', LINK, async (request, reply) => {
     const { token } = request.params;
     const id = idSchema.safeParse(token).data;
+    // A sale's token is its UUID. Any other token is a route's.
     if (!id) {
-      throw notFound(text.shared.brokenLink);
+      const route = await readSharedRoute(services, viewerOf(request), token);
+      return sendPage(reply, renderRoutePage(services.settings, route, token));
     }
     const sale = await requireSale(services, viewerOf(request), id);
     if (isPerson(request)) {
