@@ -10,9 +10,13 @@ export const mapColors = {
   cluster: '#2A2A2A',
   visited: '#6B6B6B',
   route: '#6D28D9',
+  /** A hunt's track has no casing, so it is lighter than `route` to show on the night map. */
+  track: '#8B5CF6',
   areaStroke: '#E4760F',
   areaFill: 'rgba(228, 118, 15, 0.18)',
   traffic: ['#2FB457', '#F5B324', '#E5392F', '#8F1D1A'],
+  /** Heatmap intensity levels, ascending. */
+  heat: ['#F59E0B', '#F97316', '#DC2626', '#BE123C'],
 } as const;
 
 export interface Swatch {

@@ -1,12 +1,10 @@
 import type { Reducer } from '@reduxjs/toolkit';
 import type { Device } from '../../device/device';
-import type { Listen } from '../../types/store.types';
+import { persisted } from '../persisted';
+import { huntsSlice, type HuntsState } from './hunts.slice';
 
-export type HuntsState = null;
+export { listenForHunts } from './hunts.listeners';
+export type { HuntsState };
 
-export const createHuntsReducer =
-  (_device: Device): Reducer<HuntsState> =>
-  () =>
-    null;
-
-export const listenForHunts = (_listen: Listen): void => {};
+export const createHuntsReducer = ({ storage }: Device): Reducer<HuntsState> =>
+  persisted('hunts', storage, huntsSlice.reducer);
