@@ -1,10 +1,9 @@
-import { DAY_MS } from '@saturhaul/domain';
-import { findOrCreateUser, startSession, type Clock } from '@saturhaul/server';
+import type { Clock } from '@saturhaul/server';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startStack } from '../../../dev/stack';
-import { apiClient } from '../../support/client';
+import { createAccountHelpers } from '../../support/accounts';
 import { createTestDatabase } from '../../support/database';
 
 /** The real backend on a database of its own, with the app and the local services around it. */
@@ -21,32 +20,10 @@ export const startWorld = async (clock: Clock, settings: Record<string, string> 
   );
   const { url, services } = stack;
 
-  let accounts = 0;
-  const nextEmail = () => `user${++accounts}@example.com`;
-
-  /** An API client with a session of its own. */
-  const signIn = async (email = nextEmail()) => {
-    const session = await startSession(services, await findOrCreateUser(services, email));
-    return { ...apiClient(url, session.token), ...session };
-  };
-
-  const setPremium = (userId: string, until: number | null = clock.now() + 365 * DAY_MS) =>
-    services.db
-      .updateTable('users')
-      .set({ premiumUntil: until === null ? null : new Date(until) })
-      .where('id', '=', userId)
-      .execute();
-
   return {
     ...stack,
+    ...createAccountHelpers(services, url),
     db: services.db,
-    guest: apiClient(url),
-    signIn,
-    setPremium,
-    async signInPremium(email = nextEmail()) {
-      await setPremium((await findOrCreateUser(services, email)).id);
-      return signIn(email);
-    },
     close: () => stack.close().finally(discard),
   };
 };
