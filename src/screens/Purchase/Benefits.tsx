@@ -32,7 +32,7 @@ export const Benefits = ({ feature }: { feature: PremiumFeature }): ReactElement
 };
 
 const styles = StyleSheet.create({
-  list: { gap: 6 },
+  list: { gap: 6, marginTop: space.xs },
   benefit: { flexDirection: 'row', gap: space.sm },
   text: { flex: 1 },
 });

@@ -5,7 +5,10 @@ import { PillButton } from '../../components/PillButton';
 import { PurchaseOutcomeBanner } from '../../components/PurchaseOutcomeBanner';
 import { useDevice } from '../../device/DeviceContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectHasUnconfirmedReceipt } from '../../store/premium/payments.slice';
+import {
+  selectHasUnconfirmedReceipt,
+  selectIsAwaitingApproval,
+} from '../../store/premium/payments.slice';
 import { runStoreTask } from '../../store/premium/purchase.thunks';
 import { selectSignedIn } from '../../store/session/session.slice';
 import { requireSignIn } from '../../store/session/session.thunks';
@@ -18,6 +21,7 @@ export const PurchaseActions = ({ price, askAgain }: StorePrice): ReactElement =
   const { task, outcome } = useAppSelector(state => state.purchase);
   const signedIn = useAppSelector(selectSignedIn);
   const hasPaid = useAppSelector(selectHasUnconfirmedReceipt);
+  const isAwaitingApproval = useAppSelector(selectIsAwaitingApproval);
   const purchase = (): unknown => dispatch(runStoreTask('purchase'));
 
   if (!billing) {
@@ -43,7 +47,8 @@ export const PurchaseActions = ({ price, askAgain }: StorePrice): ReactElement =
       </>
     );
   }
-  const shownOutcome = outcome ?? (price === null ? 'storeUnavailable' : null);
+  const pendingOutcome = isAwaitingApproval ? 'awaitingApproval' : null;
+  const shownOutcome = outcome ?? pendingOutcome ?? (price === null ? 'storeUnavailable' : null);
   return (
     <>
       {shownOutcome && <PurchaseOutcomeBanner outcome={shownOutcome} />}

@@ -15,16 +15,14 @@ import { selectHasUnconfirmedReceipt } from '../../store/premium/payments.slice'
 import { requirePremium, restoreFromSettings } from '../../store/premium/purchase.thunks';
 import { selectIsPremium, selectUser } from '../../store/session/session.slice';
 
-const SUBSCRIPTION_PAGES = {
-  ios: 'https://apps.apple.com/account/subscriptions',
-  android: 'https://play.google.com/store/account/subscriptions',
-};
+// Only iOS can buy, so a subscription used on Android is also managed at Apple.
+const MANAGE_SUBSCRIPTION_URL = 'https://apps.apple.com/account/subscriptions';
 
 export const PlanSection = (): ReactElement => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const openLink = useOpenLink();
-  const { billing, platform } = useDevice();
+  const { billing } = useDevice();
   const { name, detail } = usePlanSummary();
   const premium = useAppSelector(selectIsPremium);
   const hasPaid = useAppSelector(selectHasUnconfirmedReceipt);
@@ -53,7 +51,7 @@ export const PlanSection = (): ReactElement => {
           role="link"
           label={t('premium.settings.manage')}
           end={<Icon name="open-in-new" size={20} tone="muted" />}
-          onPress={() => openLink(SUBSCRIPTION_PAGES[platform])}
+          onPress={() => openLink(MANAGE_SUBSCRIPTION_URL)}
         />
       )}
     </Section>

@@ -1,7 +1,9 @@
 import { type StoreReceipt, userSchema } from '@saturhaul/domain';
+import { i18n } from '../../libs/i18n';
 import { isTemporary, toFailure } from '../../services/failure.service';
 import type { PurchaseOutcome } from '../../types/premium.types';
 import type { AppThunk } from '../../types/store.types';
+import { showNotice } from '../notice.thunks';
 import {
   selectIsPremium,
   selectPremiumUntil,
@@ -11,17 +13,18 @@ import {
 } from '../session/session.slice';
 import { refreshUser } from '../session/session.thunks';
 import { paymentSettled, selectOpenPayment } from './payments.slice';
+import { receiptRejected } from './purchase.slice';
 
-const RENEWAL_WAIT_MS = 3_000;
+export const RENEWAL_TIMEOUT_MS = 3_000;
 
-const OUTCOME_OF_REFUSAL: Partial<Record<string, PurchaseOutcome>> = {
+const OUTCOME_BY_ERROR_CODE: Partial<Record<string, PurchaseOutcome>> = {
   receipt_other_account: 'otherAccount',
   receipt_inactive: 'nothingToRestore',
-  // Not the backend's own answer: a proxy or a captive portal is in the way.
+  // The response came from a proxy or a captive portal, not from the backend.
   unknown: 'unconfirmed',
 };
 
-const askServer =
+const submitReceipt =
   (userId: string, receipt: StoreReceipt): AppThunk<Promise<PurchaseOutcome | null>> =>
   async (dispatch, getState, { http }) => {
     if (selectUserId(getState()) !== userId) {
@@ -34,48 +37,71 @@ const askServer =
       return user.premium ? null : 'nothingToRestore';
     } catch (error) {
       const failure = toFailure(error);
-      return isTemporary(failure) ? 'unconfirmed' : OUTCOME_OF_REFUSAL[failure.code] ?? 'rejected';
+      if (isTemporary(failure)) {
+        return 'unconfirmed';
+      }
+      // A refunded receipt revokes premium on the server, but the error response has no user.
+      if (failure.code === 'receipt_inactive' && selectIsPremium(getState())) {
+        await dispatch(refreshUser());
+      }
+      return OUTCOME_BY_ERROR_CODE[failure.code] ?? 'rejected';
     }
   };
 
-/** Sends a kept receipt, and lets go of it only once the server has judged it. Null means granted. */
+/** Submits a stored receipt, and deletes it once the server has responded. Null means granted. */
 export const confirmPayment =
   (userId: string, receipt: StoreReceipt): AppThunk<Promise<PurchaseOutcome | null>> =>
   async dispatch => {
-    const outcome = await dispatch(askServer(userId, receipt));
+    const outcome = await dispatch(submitReceipt(userId, receipt));
     if (outcome !== 'unconfirmed') {
       dispatch(paymentSettled({ userId }));
     }
     return outcome;
   };
 
-const sendNewestReceipt =
-  (userId: string): AppThunk<Promise<unknown>> =>
+const reportRejection =
+  (outcome: PurchaseOutcome): AppThunk =>
+  (dispatch, getState) => {
+    const isSheetOpen = getState().purchase.feature !== null;
+    if (isSheetOpen) {
+      dispatch(receiptRejected(outcome));
+    } else {
+      dispatch(showNotice(i18n.t(`premium.outcome.${outcome}.title`)));
+    }
+  };
+
+const submitLatestReceipt =
+  (userId: string): AppThunk<Promise<void>> =>
   async (dispatch, getState, { device }) => {
-    const kept = selectOpenPayment(getState())?.receipt;
-    if (kept) {
-      const outcome = await dispatch(confirmPayment(userId, kept));
+    const storedReceipt = selectOpenPayment(getState())?.receipt;
+    if (storedReceipt) {
+      const outcome = await dispatch(confirmPayment(userId, storedReceipt));
       if (outcome === null || outcome === 'unconfirmed') {
         return;
       }
+      dispatch(reportRejection(outcome));
     }
     const status = await device.billing?.status().catch(() => null);
-    return status?.receipt && dispatch(askServer(userId, status.receipt));
+    if (status?.receipt) {
+      await dispatch(submitReceipt(userId, status.receipt));
+    }
   };
 
 /** Picks up a renewal, a refund, an approval or a purchase made on another device. */
 export const refreshEntitlement = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const userId = selectUserId(getState());
   if (userId && selectSignedIn(getState())) {
-    await Promise.all([dispatch(refreshUser()), dispatch(sendNewestReceipt(userId))]);
+    // In sequence, because the receipt can change the user.
+    await dispatch(refreshUser());
+    await dispatch(submitLatestReceipt(userId));
   }
 };
 
-/** At launch after the paid year has run out, gives its renewal a moment, so that no lock flashes. */
+/** At launch after `premiumUntil`, waits up to RENEWAL_TIMEOUT_MS so that no lock flashes. */
 export const awaitDueRenewal = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   if (selectPremiumUntil(getState()) && !selectIsPremium(getState())) {
     await new Promise<void>(resolve => {
-      const timer = setTimeout(resolve, RENEWAL_WAIT_MS);
+      const timer = setTimeout(resolve, RENEWAL_TIMEOUT_MS);
       void dispatch(refreshEntitlement()).then(() => {
         clearTimeout(timer);
         resolve();

@@ -32,6 +32,11 @@ export const purchaseSlice = createSlice({
       task: null,
       outcome: payload,
     }),
+    /** The server rejected a stored receipt on a background retry. */
+    receiptRejected: (state, { payload }: PayloadAction<PurchaseOutcome>) => ({
+      ...state,
+      outcome: payload,
+    }),
     /** Premium arrived for someone who had asked for this feature. */
     featureUnlocked: (state, _: PayloadAction<{ feature: PremiumFeature; userId: string }>) => ({
       ...state,
@@ -40,5 +45,11 @@ export const purchaseSlice = createSlice({
   },
 });
 
-export const { offerOpened, offerClosed, storeTaskBegan, storeTaskEnded, featureUnlocked } =
-  purchaseSlice.actions;
+export const {
+  offerOpened,
+  offerClosed,
+  storeTaskBegan,
+  storeTaskEnded,
+  receiptRejected,
+  featureUnlocked,
+} = purchaseSlice.actions;

@@ -1,6 +1,7 @@
 import { i18n } from '../../libs/i18n';
 import type { PremiumFeature, PurchaseOutcome } from '../../types/premium.types';
 import type { AppThunk } from '../../types/store.types';
+import { currentTime } from '../clock/clock.thunks';
 import { showNotice } from '../notice.thunks';
 import { selectIsPremium, selectUserId } from '../session/session.slice';
 import { refreshUser, requireSignIn } from '../session/session.thunks';
@@ -19,54 +20,68 @@ export const requirePremium =
     return selectIsPremium(getState());
   };
 
-const askStore =
+const requestPayment =
   (
     task: StoreTask,
     userId: string,
     feature: PremiumFeature,
   ): AppThunk<Promise<PurchaseOutcome | null>> =>
   async (dispatch, getState, { device: { billing }, flush }) => {
-    const earlier = selectOpenPayment(getState());
-    if (earlier?.receipt) {
-      return dispatch(confirmPayment(userId, earlier.receipt));
+    const previousPayment = selectOpenPayment(getState());
+    if (previousPayment?.receipt) {
+      return dispatch(confirmPayment(userId, previousPayment.receipt));
     }
     if (!billing) {
       return 'cannotBuy';
     }
-    // Noted first, in case the app is killed behind the store's dialog.
-    dispatch(paymentNoted({ userId, feature, receipt: null }));
+    const startedAt = dispatch(currentTime());
+    const payment = { userId, feature, startedAt, receipt: null, awaitingApproval: false };
+    // Stored first, in case the app is killed while the store's dialog is open.
+    dispatch(paymentNoted(payment));
     const result = await (task === 'purchase' ? billing.purchase(userId) : billing.restore()).catch(
       () => ({ outcome: 'storeUnavailable' } as const),
     );
     if (result.outcome === 'paid') {
-      dispatch(paymentNoted({ userId, feature, receipt: result.receipt }));
+      dispatch(paymentNoted({ ...payment, receipt: result.receipt }));
       await flush();
       return dispatch(confirmPayment(userId, result.receipt));
     }
-    if (result.outcome !== 'awaitingApproval' && !earlier) {
+    if (result.outcome === 'awaitingApproval') {
+      dispatch(paymentNoted({ ...payment, awaitingApproval: true }));
+    } else if (previousPayment?.awaitingApproval) {
+      dispatch(paymentNoted({ ...previousPayment, userId }));
+    } else {
       dispatch(paymentSettled({ userId }));
     }
     return result.outcome;
   };
 
-/** Buys or restores, by way of Sign in where it is needed. */
+const signInAndPay =
+  (task: StoreTask): AppThunk<Promise<PurchaseOutcome | null>> =>
+  async (dispatch, getState) => {
+    // The account may have subscribed on another device, or its session may have expired.
+    await dispatch(refreshUser());
+    const { feature } = getState().purchase;
+    const wasSheetClosed = feature === null;
+    if (wasSheetClosed || !(await dispatch(requireSignIn()))) {
+      return null;
+    }
+    const userId = selectUserId(getState());
+    if (!userId || selectIsPremium(getState())) {
+      return null;
+    }
+    return dispatch(requestPayment(task, userId, feature));
+  };
+
+/** Buys or restores for the open purchase sheet. Does nothing while another task runs. */
 export const runStoreTask =
   (task: StoreTask): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
-    const { task: running, feature } = getState().purchase;
-    if (running) {
-      return;
+    if (getState().purchase.task === null) {
+      dispatch(storeTaskBegan(task));
+      const outcome = await dispatch(signInAndPay(task));
+      dispatch(storeTaskEnded(outcome));
     }
-    dispatch(storeTaskBegan(task));
-    // The account may have subscribed on another device, or its sign-in may have lapsed.
-    await dispatch(refreshUser());
-    const userId = (await dispatch(requireSignIn())) && selectUserId(getState());
-    const needsStore = userId && !selectIsPremium(getState());
-    dispatch(
-      storeTaskEnded(
-        needsStore ? await dispatch(askStore(task, userId, feature ?? 'bundle')) : null,
-      ),
-    );
   };
 
 /** A free user follows the outcome in the sheet; a subscriber, who needs no offer, in a notice. */
