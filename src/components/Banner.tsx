@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../libs/hooks/useAnnouncement';
 import { FLOATING_SHADOW, radius, space, themedStyles } from '../libs/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -11,6 +12,8 @@ export interface BannerProps {
   text: string;
   /** `floating` goes over a map. */
   look?: 'note' | 'error' | 'floating';
+  /** Whether screen readers announce it when it appears. Defaults to true for errors. */
+  announce?: boolean;
   action?: { label: string; onPress(): void };
   style?: StyleProp<ViewStyle>;
 }
@@ -20,22 +23,22 @@ export const Banner = ({
   title,
   text,
   look = 'note',
+  announce = look === 'error',
   action,
   style,
 }: BannerProps): ReactElement => {
   const styles = useStyles();
+  useAnnouncement(announce ? title ?? text : undefined);
   return (
-    <View
-      role={look === 'error' ? 'alert' : 'status'}
-      aria-live="polite"
-      style={[styles.banner, styles[look], style]}
-    >
+    <View role={look === 'error' ? 'alert' : 'status'} style={[styles.banner, styles[look], style]}>
       <Icon name={icon} size={20} tone={look === 'error' ? 'error' : 'accentText'} />
-      <View style={styles.words}>
-        {title !== undefined && <AppText variant="bodyStrong">{title}</AppText>}
-        <AppText variant="detail">{text}</AppText>
+      <View style={styles.content}>
+        <View style={styles.message}>
+          {title !== undefined && <AppText variant="bodyStrong">{title}</AppText>}
+          <AppText variant="detail">{text}</AppText>
+        </View>
+        {action && <PillButton kind="text" size="compact" {...action} style={styles.action} />}
       </View>
-      {action && <PillButton kind="text" size="compact" {...action} style={styles.action} />}
     </View>
   );
 };
@@ -48,8 +51,17 @@ const useStyles = themedStyles(colors => ({
     paddingHorizontal: space.md,
     borderRadius: radius.card,
   },
-  words: { flex: 1, gap: 2, paddingVertical: space.md },
-  action: { maxWidth: '40%', marginRight: -space.xs },
+  // The action wraps below the message when less than `flexBasis` is left beside it.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    paddingVertical: space.xs,
+  },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 2, paddingVertical: space.sm },
+  action: { paddingHorizontal: 0 },
   note: { backgroundColor: colors.accentTint },
   error: { backgroundColor: colors.errorTint },
   floating: { backgroundColor: colors.page, boxShadow: FLOATING_SHADOW },

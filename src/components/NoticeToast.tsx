@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useSyncExternalStore } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_SHADOW, radius, space, themedStyles } from '../libs/theme';
 import type { NoticeBoard } from '../services/notice.service';
@@ -28,39 +28,40 @@ export const NoticeToast = ({ board }: { board: NoticeBoard }): ReactNode => {
   }
   const { text, action } = notice;
   return (
-    <View
-      role="status"
-      style={[
-        styles.toast,
-        !action && styles.untouchable,
-        { bottom: bottom + ABOVE_TAB_BAR_AND_MAIN_BUTTON },
-      ]}
-    >
-      <AppText tone="onMain" style={styles.text}>
-        {text}
-      </AppText>
-      {action && (
-        <Tappable
-          style={styles.action}
-          onPress={() => {
-            board.show(null);
-            action.run();
-          }}
-        >
-          <AppText variant="title" tone="onMain" style={styles.actionLabel}>
-            {action.label}
-          </AppText>
-        </Tappable>
-      )}
-    </View>
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <View
+        role="status"
+        style={[
+          styles.toast,
+          !action && styles.untouchable,
+          { marginBottom: bottom + ABOVE_TAB_BAR_AND_MAIN_BUTTON },
+        ]}
+      >
+        <AppText tone="onMain" style={styles.text}>
+          {text}
+        </AppText>
+        {action && (
+          <Tappable
+            style={styles.action}
+            onPress={() => {
+              board.show(null);
+              action.run();
+            }}
+          >
+            <AppText variant="title" tone="onMain" style={styles.actionLabel}>
+              {action.label}
+            </AppText>
+          </Tappable>
+        )}
+      </View>
+    </KeyboardAvoidingView>
   );
 };
 
 const useStyles = themedStyles(colors => ({
+  overlay: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
   toast: {
-    position: 'absolute',
-    left: space.lg,
-    right: space.lg,
+    marginHorizontal: space.lg,
     flexDirection: 'row',
     alignItems: 'center',
     borderWidth: 1,

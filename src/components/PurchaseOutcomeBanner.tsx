@@ -1,6 +1,5 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import type { PurchaseOutcome } from '../types/premium.types';
 import { Banner, type BannerProps } from './Banner';
 
@@ -19,8 +18,12 @@ const LOOKS: Record<PurchaseOutcome, Pick<BannerProps, 'icon' | 'look'>> = {
 export const PurchaseOutcomeBanner = ({ outcome }: { outcome: PurchaseOutcome }): ReactElement => {
   const { t } = useTranslation();
   const title = t(`premium.outcome.${outcome}.title`);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
-  return <Banner {...LOOKS[outcome]} title={title} text={t(`premium.outcome.${outcome}.text`)} />;
+  return (
+    <Banner
+      announce
+      {...LOOKS[outcome]}
+      title={title}
+      text={t(`premium.outcome.${outcome}.text`)}
+    />
+  );
 };

@@ -1,6 +1,7 @@
 import { type ReactElement, useContext } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { useDevice } from '../device/DeviceContext';
+import { useAnnouncement } from '../libs/hooks/useAnnouncement';
 import { radius, space, themedStyles, typography, usePalette } from '../libs/theme';
 import { AppText } from './AppText';
 import { InSheetContext } from './Sheet/sheetContexts';
@@ -16,6 +17,7 @@ export const TextField = ({ label, hint, error, ...input }: Props): ReactElement
   const palette = usePalette();
   const { SheetTextInput } = useDevice();
   const Input = useContext(InSheetContext) ? SheetTextInput : TextInput;
+  useAnnouncement(error);
   const remark = error ?? hint;
   return (
     <View style={styles.field}>

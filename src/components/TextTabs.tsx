@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { space, themedStyles } from '../libs/theme';
+import { TAB_ROLE } from '../libs/utils/accessibility.utils';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
@@ -28,7 +29,7 @@ export const TextTabs = <Key extends string>({
           {tabs.map(({ key, label, locked }) => (
             <Tappable
               key={key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={key === selected}
               label={label}
               locked={locked}

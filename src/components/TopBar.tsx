@@ -41,7 +41,7 @@ export const TopBar = ({ title, isTab, actions }: TopBarProps): ReactElement => 
       >
         {title}
       </AppText>
-      <View style={[styles.side, styles.end]}>
+      <View style={[styles.side, styles.end, Boolean(actions) && styles.twoButtons]}>
         {actions}
         {isTab && (
           <IconButton
@@ -66,12 +66,12 @@ const useStyles = themedStyles(colors => ({
   },
   side: {
     flexGrow: 1,
-    flexBasis: 2 * TOUCH_SIZE,
+    flexBasis: 0,
     minWidth: TOUCH_SIZE,
-    flexShrink: 8,
     flexDirection: 'row',
   },
   logo: { paddingLeft: space.md },
   end: { justifyContent: 'flex-end' },
+  twoButtons: { minWidth: 2 * TOUCH_SIZE },
   title: { flexShrink: 1 },
 }));

@@ -6,6 +6,7 @@ import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { Tappable } from '../components/Tappable';
 import { themedStyles } from '../libs/theme';
+import { TAB_ROLE } from '../libs/utils/accessibility.utils';
 import type { TabParams } from '../types/navigation.types';
 
 const ICONS: Record<keyof TabParams, { idle: IconName; active: IconName }> = {
@@ -27,7 +28,7 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Tappable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={active}
             label={label}
             onPress={() => navigation.navigate(name)}

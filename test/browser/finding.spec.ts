@@ -7,7 +7,7 @@ const near = (north: number, east = 0) => ({
 });
 const EMPTY = 'No sales match. Widen radius or date.';
 
-test('acceptance check 1: a fresh install shows the empty banner and no markers', async ({
+test('acceptance 1: a fresh install shows the empty banner and no markers', async ({
   openPhone,
 }) => {
   const phone = await openPhone({ location: 'unasked' });
@@ -18,7 +18,7 @@ test('acceptance check 1: a fresh install shows the empty banner and no markers'
   await expect(phone.page.getByRole('heading', { name: EMPTY })).toBeVisible();
 });
 
-test('acceptance check 6: the keyword "crib" recolors sales that mention "Crib"', async ({
+test('acceptance 6: the keyword "crib" recolors sales that mention "Crib"', async ({
   backend,
   openPhone,
 }) => {
@@ -48,7 +48,7 @@ test('acceptance check 6: the keyword "crib" recolors sales that mention "Crib"'
   await expect(phone.marker('Baby things, Garage sale, Blue marker')).toBeVisible();
 });
 
-test('acceptance check 7: a date three days ahead is locked for a free account', async ({
+test('acceptance 7: a date three days ahead is locked for a free account', async ({
   backend,
   openPhone,
 }) => {

@@ -188,6 +188,6 @@ test('Settings restores, buys, shows the end date and links to the store', async
   await expect(text(phone, 'Nothing to restore')).toBeVisible();
   await tap(phone, 'Close', 'Get Premium', 'Subscribe');
   await expect(text(phone, 'Paid through June 11, 2028')).toBeVisible();
-  await tap(phone, 'Manage in the store');
+  await phone.page.getByRole('link', { name: 'Manage in the store' }).click();
   await expect.poll(phone.opened).toEqual(['https://apps.apple.com/account/subscriptions']);
 });

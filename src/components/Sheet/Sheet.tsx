@@ -2,8 +2,9 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { type ReactElement, type ReactNode, useContext, useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBack } from '../../libs/hooks/useAndroidBack';
 import { space, themedStyles, TOUCH_SIZE } from '../../libs/theme';
 import { useAppSelector } from '../../store/hooks';
 import { AppText } from '../AppText';
@@ -39,15 +40,7 @@ export const Sheet = ({ title, onClose, headline, clear, children }: Props): Rea
     return () => setOpenIds(ids => ids.filter(other => other !== id));
   }, [id, setOpenIds]);
 
-  useEffect(() => {
-    if (isTopmost && Platform.OS === 'android') {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }
-  }, [isTopmost, onClose]);
+  useAndroidBack(isTopmost, onClose);
 
   return (
     <Portal name={id}>

@@ -26,7 +26,7 @@ export const LayerSheet = ({ onClose }: { onClose(): void }): ReactElement => {
   const online = useAppSelector(selectOnline);
   return (
     <Sheet clear title={t('layers.title')} onClose={onClose}>
-      <View role="radiogroup" style={styles.tiles}>
+      <View role="radiogroup" aria-label={t('layers.style')} style={styles.tiles}>
         {BASES.map(base => {
           const chosen = base === layers.base;
           const locked = base === 'satellite' && !premium;

@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PillButton } from '../../components/PillButton';
 import type { MapRegion } from '../../device/map';
+import { useAndroidBack } from '../../libs/hooks/useAndroidBack';
 import { FLOATING_SHADOW, space, themedStyles } from '../../libs/theme';
 import type { TabProps } from '../../types/navigation.types';
 import { FilterBar } from './filters/FilterBar';
@@ -23,6 +25,12 @@ export const Finder = ({ navigation, route }: TabProps<'Map'>): ReactElement => 
   const [listing, setListing] = useState(false);
   const [region, setRegion] = useState<MapRegion>();
   const soughtSaleId = route.params?.saleId;
+  const isFocused = useIsFocused();
+
+  useAndroidBack(isFocused && listing, () => setListing(false));
+  useAndroidBack(isFocused && !listing && selection.sale !== undefined, () =>
+    selection.select(null),
+  );
 
   useEffect(() => {
     if (soughtSaleId) {
@@ -35,7 +43,8 @@ export const Finder = ({ navigation, route }: TabProps<'Map'>): ReactElement => 
       <FilterBar mapCenter={region} />
       {search.center ? (
         <View style={styles.body}>
-          <View aria-hidden={listing} style={styles.page}>
+          {/* Not collapsable: view flattening would re-parent the map on each toggle. */}
+          <View aria-hidden={listing} collapsable={false} style={styles.page}>
             <FinderMap
               search={search}
               center={search.center}

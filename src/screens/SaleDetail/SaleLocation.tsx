@@ -1,7 +1,7 @@
 import type { Sale } from '@saturhaul/domain';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { MapCanvas } from '../../components/map/MapCanvas';
@@ -12,6 +12,7 @@ import type { MapCamera } from '../../device/map';
 import { radius, space } from '../../libs/theme';
 import { regionAround } from '../../libs/utils/region.utils';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { showNotice } from '../../store/notice.thunks';
 import { requirePremium } from '../../store/premium/purchase.thunks';
 import { selectIsPremium } from '../../store/session/session.slice';
 
@@ -25,6 +26,7 @@ export const SaleLocation = ({ sale }: { sale: Sale }): ReactElement => {
   const camera = useRef<MapCamera>(null);
   const [ready, setReady] = useState(false);
   const [askedFromAbove, setAskedFromAbove] = useState(false);
+  const [mapHeight, setMapHeight] = useState(0);
   const fromAbove = askedFromAbove && premium;
   const { lat, lng } = sale;
   const region = useMemo(
@@ -32,11 +34,18 @@ export const SaleLocation = ({ sale }: { sale: Sale }): ReactElement => {
     [lat, lng, fromAbove],
   );
 
+  // The native map fits a region to its current size, so fit it again after a resize.
   useEffect(() => {
     if (ready) {
       camera.current?.show(region);
     }
-  }, [ready, region]);
+  }, [ready, region, mapHeight]);
+
+  useEffect(() => {
+    if (askedFromAbove && !premium) {
+      dispatch(showNotice(t('layers.dropped')));
+    }
+  }, [askedFromAbove, premium, dispatch, t]);
 
   return (
     <Section title={t('finding.detail.where')} gap={space.md}>
@@ -54,17 +63,19 @@ export const SaleLocation = ({ sale }: { sale: Sale }): ReactElement => {
           }
         />
       )}
-      <MapCanvas
-        ref={camera}
-        still
-        fromAbove={fromAbove}
-        label={t('finding.detail.mapLabel')}
-        initialRegion={region}
-        onReady={() => setReady(true)}
-        style={[styles.map, fromAbove && styles.tall]}
-      >
-        <SaleMarker sale={sale} />
-      </MapCanvas>
+      <View onLayout={event => setMapHeight(event.nativeEvent.layout.height)}>
+        <MapCanvas
+          ref={camera}
+          still
+          fromAbove={fromAbove}
+          label={t('finding.detail.mapLabel')}
+          initialRegion={region}
+          onReady={() => setReady(true)}
+          style={[styles.map, fromAbove && styles.tall]}
+        >
+          <SaleMarker sale={sale} />
+        </MapCanvas>
+      </View>
       {fromAbove && (
         <AppText variant="detail" tone="muted">
           {t('layers.fromAboveHint')}

@@ -1,5 +1,5 @@
 import type { Sale } from '@saturhaul/domain';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,7 +17,7 @@ import { markViewed, openDirections } from '../../store/plan';
 import { OwnMarks } from './OwnMarks';
 import { PANEL_OVERLAP, PhotoCarousel } from './PhotoCarousel';
 import { SaleFacts } from './SaleFacts';
-import { SaleHeaderButtons } from './SaleHeaderButtons';
+import { HEADER_HEIGHT, SaleHeader } from './SaleHeader';
 import { SaleLocation } from './SaleLocation';
 import { SaleFeedback } from './SaleFeedback';
 import { StreetView } from './StreetView';
@@ -35,6 +35,8 @@ export const SalePage = ({ sale, routeDate, offline }: Props): ReactElement => {
   const { top, bottom } = useSafeAreaInsets();
   const [countTap] = useCountTapMutation();
   const star = useStar(sale, routeDate);
+  const [panelTop, setPanelTop] = useState(Infinity);
+  const [isPastPhotos, setPastPhotos] = useState(false);
   const ended = sale.status === 'ended';
 
   useEffect(() => {
@@ -45,10 +47,16 @@ export const SalePage = ({ sale, routeDate, offline }: Props): ReactElement => {
   return (
     <View style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
-        <SaleHeaderButtons sale={sale} />
-        <ScrollView keyboardShouldPersistTaps="handled">
+        <SaleHeader sale={sale} opaque={isPastPhotos} />
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={32}
+          onScroll={event =>
+            setPastPhotos(event.nativeEvent.contentOffset.y > panelTop - HEADER_HEIGHT)
+          }
+        >
           <PhotoCarousel sale={sale} />
-          <View style={styles.panel}>
+          <View style={styles.panel} onLayout={event => setPanelTop(event.nativeEvent.layout.y)}>
             <View style={styles.heading}>
               <AppText variant="headline" role="heading">
                 {sale.title}

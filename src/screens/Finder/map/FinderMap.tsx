@@ -34,6 +34,8 @@ interface Props {
 const SAME_ADDRESS_METERS = 12;
 const WORTHWHILE_ZOOM = 1.5;
 const CLEAR_OF_LIST_BUTTON = 52;
+/** The distance from the map's center down to the preview card on a small phone, as a fraction of the map's height. */
+const CARD_TOP_OFFSET = 0.05;
 
 export const FinderMap = ({
   search,
@@ -74,8 +76,13 @@ export const FinderMap = ({
 
   const openSale = (saleId: string): void => {
     const sale = salesOnMap.get(saleId);
-    if (sale) {
-      preview(sale);
+    if (!sale) {
+      return;
+    }
+    preview(sale);
+    const isBehindCard = sale.lat < region.lat - region.latSpan * CARD_TOP_OFFSET;
+    if (isBehindCard && !selection.sale) {
+      cameraRef.current?.centerOn(sale);
     }
   };
 

@@ -5,7 +5,7 @@ import type { MapRegion } from '../../../device/map';
 export const MAX_MARKERS = 150;
 
 const TILE_SIZE = 256;
-const CLUSTER_RADIUS = 42;
+const CLUSTER_RADIUS = 34;
 const MAX_ZOOM = 22;
 /** A visible sale can belong to a cluster whose center lies this many points outside the region. */
 const QUERY_MARGIN = 2 * CLUSTER_RADIUS;

@@ -10,7 +10,7 @@ import {
 } from '../../../store/search/filters.slice';
 import { selectFoundSales } from '../../../store/search/results.selectors';
 
-const NEIGHBORHOOD_METERS = 1_800;
+const NEIGHBORHOOD_METERS = 1_400;
 const BLOCK_METERS = 500;
 const NEAREST_BROUGHT_INTO_VIEW = 6;
 
