@@ -2,6 +2,7 @@ import { metersBetween, MINUTE_MS, snapToGrid } from '@saturhaul/domain';
 import { shifted } from '../support/points';
 import { CHICAGO, expect, type Phone, SYSTEM_SETTINGS_URL, test } from './support';
 
+const TRANSPARENT = 'rgba(0, 0, 0, 0)';
 const DRIVEWAY = shifted(snapToGrid(CHICAGO), 100, 70);
 
 const mode = ({ page }: Phone, name: string) =>
@@ -36,7 +37,16 @@ const markerPoint = async (phone: Phone) => {
   return { lat: Number(lat), lng: Number(lng) };
 };
 
-test('acceptance check 10: three devices dwelling make a marker, rounded unless premium', async ({
+/** The distinct background colors of the marker's elements. */
+const getMarkerFills = (phone: Phone) =>
+  phone
+    .marker(/Unlisted sale/)
+    .locator('div')
+    .evaluateAll(elements => [
+      ...new Set(elements.map(element => getComputedStyle(element).backgroundColor)),
+    ]);
+
+test('acceptance 10: three devices dwelling make a hollow marker, rounded unless premium', async ({
   backend,
   openPhone,
   clock,
@@ -58,6 +68,7 @@ test('acceptance check 10: three devices dwelling make a marker, rounded unless 
   const [free, , premium] = phones;
   await free.restart();
   expect(await markerPoint(free)).toEqual(snapToGrid(DRIVEWAY));
+  expect(await getMarkerFills(free)).toEqual([TRANSPARENT]);
   await expect(free.map.locator('[data-shape=circle]')).toHaveCount(1);
   await premium.restart();
   expect(metersBetween(await markerPoint(premium), DRIVEWAY)).toBeLessThan(2);
