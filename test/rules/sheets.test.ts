@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDaysTo, saleDaysSchema } from '@saturhaul/domain';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import fc from 'fast-check';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import Papa from 'papaparse';

@@ -25,10 +25,24 @@ const areaOf = (codes: ZipCodeInfo[]): Area => ({
   lng: median(codes.map(code => code.longitude)),
 });
 
-// The library lists its codes only by distance. Those without a state are military mail.
-const allCodes = zipcodes.findByRadius(0, 0, HALF_THE_EQUATOR_MI).filter(code => code.stateCode);
-const byPostcode = new Map(allCodes.map(code => [code.zipCode, code]));
-const byTown = groupBy(allCodes, townOf);
+interface PostcodeIndex {
+  byPostcode: Map<string, ZipCodeInfo>;
+  byTown: Map<string, ZipCodeInfo[]>;
+}
+
+const buildIndex = (): PostcodeIndex => {
+  // The library lists its codes only by distance. Those without a state are military mail.
+  const codes = zipcodes.findByRadius(0, 0, HALF_THE_EQUATOR_MI).filter(code => code.stateCode);
+  return {
+    byPostcode: new Map(codes.map(code => [code.zipCode, code])),
+    byTown: groupBy(codes, townOf),
+  };
+};
+
+// Built on first use, to keep it out of the start-up time of every process.
+let cachedIndex: PostcodeIndex | undefined;
+const getIndex = (): PostcodeIndex => (cachedIndex ??= buildIndex());
+
 const regions = new Map(
   zipcodes
     .getStates()
@@ -41,13 +55,15 @@ export const regionOf = (words: readonly string[]): string | undefined =>
   regions.get(nameKey(words));
 
 export const findPostcode = (postcode: string): Area | undefined => {
-  const code = byPostcode.get(postcode);
+  const code = getIndex().byPostcode.get(postcode);
   return code && areaOf([code]);
 };
 
 /** The towns of one name, the largest first. */
 export const findTowns = (town: string, region: string): Area[] => {
-  const codes = (byTown.get(town) ?? []).filter(code => !region || code.stateCode === region);
+  const codes = (getIndex().byTown.get(town) ?? []).filter(
+    code => !region || code.stateCode === region,
+  );
   return [...groupBy(codes, code => code.stateCode).values()]
     .sort((a, b) => b.length - a.length)
     .map(areaOf);

@@ -1,5 +1,5 @@
 import { addDaysTo, DAY_MS, MAX_SALE_DAYS, toIso } from '@saturhaul/domain';
-import { en as chrono, type Chrono } from 'chrono-node';
+import * as chrono from 'chrono-node/en';
 import { rowProblems } from './text';
 import type { Token } from './scheduleTokens';
 import { SheetProblem } from './SheetProblem';
@@ -15,7 +15,7 @@ const firstOnOrAfter = (date: string, weekday: string): string => {
   return addDaysTo(date, (wanted - new Date(date).getUTCDay() + 7) % 7);
 };
 
-const readWith = (parser: Chrono, text: string, around: string): string | undefined => {
+const readWith = (parser: chrono.Chrono, text: string, around: string): string | undefined => {
   const [found] = parser.parse(text, new Date(`${around}T12:00`));
   const part = (name: 'year' | 'month' | 'day'): number => found.start.get(name) ?? 0;
   return found?.text.trim() === text && found.start.isCertain('day')

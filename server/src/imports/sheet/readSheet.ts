@@ -2,10 +2,10 @@ import { MAX_LENGTH, newSaleSchema, SALE_KINDS, type Point, type SaleDay } from 
 import { z } from 'zod';
 import { parseAddress } from '../../geocoding/address';
 import { findTowns } from '../../geocoding/gazetteer';
-import { readPin } from '../../geocoding/typedPin';
+import { readPin, splitCoordinates } from '../../geocoding/typedPin';
 import { rowProblems, untitledSale } from './text';
 import { readTable } from './readTable';
-import { recordsOf, type SheetRecord } from './records';
+import { parseRecords, type SheetRecord } from './records';
 import { readSchedule } from './schedule';
 import { SheetProblem } from './SheetProblem';
 
@@ -38,37 +38,59 @@ type Cells = SheetRecord['cells'];
 /** Spreadsheets take a ZIP code or a house number for an amount: 02139 becomes 2139 or 2139.0. */
 const wholeNumber = (cell = ''): string => cell.replace(/[.,]0+$/, '');
 
-const namesItsTown = (address: string): boolean => {
-  const { number, town, region, postcode } = parseAddress(address.slice(0, MAX_LENGTH.address));
-  const isKnownTown = (number || address.includes(',')) && findTowns(town, region).length;
-  return Boolean(postcode || (town && region) || isKnownTown);
-};
+const formatStreetLine = ({ number, address, unit }: Cells): string =>
+  [
+    wholeNumber(number?.[0]),
+    address?.[0].replace(/ ?\n+ ?/g, ', '),
+    unit?.[0].replace(/^(?=\w?\d|\w$)/, '#'),
+  ]
+    .filter(Boolean)
+    .join(' ');
 
-const addressOf = (cells: Cells, formTown: string, homeRegion: string): string => {
+const formatPostcode = (cell = ''): string =>
+  wholeNumber(cell.replace(/^="(.*)"$/, '$1')).replace(/^\d{3,4}$/, digits =>
+    digits.padStart(5, '0'),
+  );
+
+const joinAddress = (...parts: (string | undefined)[]): string =>
+  parts
+    .map(part => part?.trim())
+    .filter(Boolean)
+    .join(', ');
+
+/** Completes the address cell from the town, state and ZIP columns, or else from `formTown`. */
+const buildAddress = (cells: Cells, formTown: string, homeRegion: string): string => {
   if (!cells.address?.[0]) {
     return '';
   }
-  const unit = cells.unit?.[0].replace(/^(?=\w?\d|\w$)/, '#');
-  const street = [wholeNumber(cells.number?.[0]), cells.address[0].replace(/ ?\n+ ?/g, ', '), unit]
-    .filter(Boolean)
-    .join(' ');
-  if (namesItsTown(street)) {
-    return street;
+  const streetLine = formatStreetLine(cells);
+  const parsed = parseAddress(streetLine.slice(0, MAX_LENGTH.address));
+  if (parsed.postcode || (parsed.town && parsed.region)) {
+    return streetLine;
   }
   const town = cells.town?.[0];
-  const isNearHome =
+  const region = cells.region?.[0] ?? '';
+  const postcode = formatPostcode(cells.postcode?.[0]);
+  const includesTown =
+    (parsed.number || streetLine.includes(',')) && findTowns(parsed.town, parsed.region).length;
+  if (includesTown) {
+    return joinAddress(streetLine, `${region} ${postcode}`);
+  }
+  if (!town && !postcode) {
+    return joinAddress(streetLine, formTown);
+  }
+  const isInHomeRegion =
     town &&
-    findTowns(parseAddress(town.slice(0, MAX_LENGTH.address)).town, homeRegion).length &&
-    !town.includes(',');
-  const region = cells.region?.[0] ?? (isNearHome ? homeRegion : '');
-  const postcode = wholeNumber(cells.postcode?.[0]).replace(/^\d{3,4}$/, digits =>
-    digits.padStart(5, '0'),
-  );
-  const locality = town || postcode ? [town, `${region} ${postcode}`.trim()] : [formTown];
-  return [street, ...locality].filter(Boolean).join(', ');
+    !town.includes(',') &&
+    findTowns(parseAddress(town.slice(0, MAX_LENGTH.address)).town, homeRegion).length;
+  const defaultRegion = isInHomeRegion ? homeRegion : '';
+  return joinAddress(streetLine, town, `${region || defaultRegion} ${postcode}`);
 };
 
-const pinOf = ({ lat: [lat = ''] = [], lng: [lng = ''] = [] }: Cells): Point | undefined => {
+const parsePinCells = (cells: Cells): Point | undefined => {
+  const [lat = '', lng = ''] = cells.coordinates
+    ? splitCoordinates(cells.coordinates[0])
+    : [cells.lat?.[0], cells.lng?.[0]];
   const pin = readPin(lat, lng);
   if (!pin && (lat || lng)) {
     throw new SheetProblem(rowProblems.unreadablePin(lat, lng));
@@ -77,7 +99,7 @@ const pinOf = ({ lat: [lat = ''] = [], lng: [lng = ''] = [] }: Cells): Point | u
 };
 
 const readRow = (
-  { line, cells, overflows }: SheetRecord,
+  { line, cells, problem }: SheetRecord,
   address: string,
   form: SaleDay,
 ): SheetRow => {
@@ -92,14 +114,14 @@ const readRow = (
     lat: null,
     lng: null,
   };
-  if (overflows || !address) {
-    return { ...row, problem: overflows ? rowProblems.extraCells : rowProblems.noAddress };
+  if (problem || !address) {
+    return { ...row, problem: problem ?? rowProblems.noAddress };
   }
   try {
     const { when = [], day = [], from = [], until = [] } = cells;
     const description = row.description.slice(0, MAX_LENGTH.description);
     const days = readSchedule({ when: [...when, ...day], from, until, description }, form);
-    const sale = { ...row, ...pinOf(cells), days };
+    const sale = { ...row, ...parsePinCells(cells), days };
     const issue = sheetSaleSchema.safeParse(sale).error?.issues[0];
     return {
       ...sale,
@@ -119,7 +141,7 @@ export const readSheet = async (
   { town, ...day }: SheetDefaults,
 ): Promise<SheetRow[]> => {
   const { region } = parseAddress(town);
-  return recordsOf(await readTable(file), region).map(record =>
-    readRow(record, addressOf(record.cells, town, region), day),
+  return parseRecords(await readTable(file), region).map(record =>
+    readRow(record, buildAddress(record.cells, town, region), day),
   );
 };

@@ -1,102 +1,80 @@
-import { MAX_LENGTH } from '@saturhaul/domain';
-import { parseAddress } from '../../geocoding/address';
-import { findTowns } from '../../geocoding/gazetteer';
-import { isAddressRole, roleOf, type Role } from './columns';
-import { fileProblems } from './text';
-import { SheetProblem } from './SheetProblem';
-import { looksLikeAddress, type Table, type TableRow } from './table';
+import { dropTitleRows, parseBareRow } from './bareList';
+import type { Role } from './columns';
+import { removeContacts } from './contacts';
+import { resolveColumns, type Column } from './resolveColumns';
+import type { Table, TableRow } from './table';
+import { rowProblems } from './text';
 
-/** A row's filled cells by what they mean. */
+/** A row's non-empty cells, by role. */
 export interface SheetRecord {
   line: number;
   cells: Partial<Record<Role, string[]>>;
-  overflows: boolean;
+  /** Set if the cells don't match their columns. */
+  problem?: string;
 }
 
-const EMAIL = /[^\s@,;()<>]{1,64}@[\w-]+(?:\.[\w-]+)+/g;
-const PHONE =
-  /(?<![\w-])(?:\+?1[ .-]?)?(?:\(\d{3}\) ?|\d{3}[ .-]?)\d{3}[ .-]?\d{4}(?![\w-])|^\d{3}[.-]\d{4}$/g;
-const TICKED = /^(x|y|yes|true|1|✓|✔)$/i;
-const UNTICKED = /^(n|no|false|0|closed|n\/?a|-)$/i;
-const ADDRESS_CELLS = 6;
+const CHECKED = /^(x|y|yes|true|1|✓|✔)$/i;
+const UNCHECKED = /^(n|no|false|0|closed|n\/?a|\p{Pd}+|☐)$/iu;
+// These are parsed as numbers, whose digits may have the shape of a phone number.
+const NUMERIC_ROLES: Role[] = ['lat', 'lng', 'coordinates', 'when', 'from', 'until'];
 
-const withoutContacts = (cell: string): string =>
-  (cell.includes('@') ? cell.replace(EMAIL, '') : cell).replace(PHONE, '').trim();
+const DATE_HEADER = /^((sale|start|end) )?dates?$/;
+const HOURS_HEADER = /^((sale|start|end) )?(times?|hours)$/;
+const NUMBER_OR_RANGE = /^\d{1,2}([-.]\d{1,2})?$/;
+const DATE_ONLY = /^(\d{1,2}-[a-z]{3}|\d{1,2}\/\d{1,2}(\/\d{2,4})?|\d{4}-\d\d-\d\d)$/i;
 
-/** Keeps one address column: "Sale address" before "Address", and that before "Location". */
-const rolesOf = (header: string[]): (Role | undefined)[] => {
-  const roles = header.map(roleOf);
-  const ranks = header.map((name, index) =>
-    isAddressRole(roles[index])
-      ? 1 +
-        Number(/^\w+$/.test(name)) +
-        2 * Number(/\bsale\b/i.test(name)) +
-        4 * Number(roles[index] === 'address')
-      : 0,
-  );
-  const best = Math.max(...ranks);
-  const candidates = header.filter((_, index) => ranks[index] === best);
-  if (candidates.length > 1) {
-    throw new SheetProblem(fileProblems.severalAddressColumns(candidates));
+/** Detects a date that would parse as hours ("6-11"), and hours converted to a date ("2-Aug"). */
+const findCellProblem = ({ name, day }: Column, cell: string): string | undefined => {
+  if (DATE_HEADER.test(name) && NUMBER_OR_RANGE.test(cell)) {
+    return rowProblems.unreadableDate(cell);
   }
-  return roles.map((role, index) =>
-    ranks[index] === best ? 'address' : ranks[index] ? undefined : role,
-  );
-};
-
-/** Under "Friday", a tick means that day, and hours mean that day with those hours. */
-const dayCell = (day: string, cell: string): string =>
-  !cell || UNTICKED.test(cell) ? '' : `${day} ${cell.replace(TICKED, '')}`;
-
-const headedRecords = ({ header, rows }: Table): SheetRecord[] => {
-  const roles = rolesOf(header);
-  return rows.map(({ line, cells: all }) => {
-    const values = header.length === 1 ? [all.filter(Boolean).join(', ')] : all;
-    const cells: SheetRecord['cells'] = {};
-    roles.forEach((role, index) => {
-      const value = values[index] ?? '';
-      const isText = role === 'address' || role === 'title' || role === 'description';
-      const text =
-        role === 'day' ? dayCell(header[index], value) : isText ? withoutContacts(value) : value;
-      if (role && text) {
-        (cells[role] ??= []).push(text);
-      }
-    });
-    return { line, cells, overflows: values.slice(header.length).some(Boolean) };
-  });
-};
-
-/** How many cells an address takes, as commas part "12 Elm St, Apt 2, Oak Park, IL, toys". */
-const addressLength = (cells: string[], homeRegion: string): number => {
-  const start = cells.slice(0, ADDRESS_CELLS).map(cell => cell.slice(0, MAX_LENGTH.address));
-  const afterUnit = start[1] && parseAddress(start[1]).unit ? 2 : 1;
-  const last = start.findLastIndex((cell, index) => {
-    const { town, region, postcode } = parseAddress(start.slice(afterUnit, index + 1).join(', '));
-    const isFirstAfterStreet = !town || town === parseAddress(start[afterUnit]).town;
-    return isFirstAfterStreet && (postcode || findTowns(town, region || homeRegion).length);
-  });
-  return Math.max(afterUnit, last + 1);
-};
-
-/** Without a header, a row is an address and then what is for sale. */
-const bareRecords = (rows: TableRow[], homeRegion: string): SheetRecord[] => {
-  const first = rows.findIndex(({ cells }) => cells.some(looksLikeAddress));
-  if (first < 0) {
-    throw new SheetProblem(fileProblems.noAddresses);
+  if ((day || HOURS_HEADER.test(name)) && DATE_ONLY.test(cell)) {
+    return rowProblems.dateForHours(cell);
   }
-  // What an empty line parts from the first address is a title.
-  const start = rows.findIndex(({ line }, index) => rows[first].line - line === first - index);
-  return rows.slice(start).map(({ line, cells: all }) => {
-    const filled = all.map(withoutContacts).filter(Boolean);
-    const rest = filled.slice(Math.max(0, filled.findIndex(looksLikeAddress)));
-    const length = addressLength(rest, homeRegion);
-    const cells = {
-      address: [rest.slice(0, length).join(', ')],
-      description: [rest.slice(length).join(', ')],
-    };
-    return { line, cells, overflows: false };
-  });
+  return undefined;
 };
 
-export const recordsOf = (table: Table, homeRegion: string): SheetRecord[] =>
-  table.header.length ? headedRecords(table) : bareRecords(table.rows, homeRegion);
+const groupCellsByRole = (columns: Column[], values: string[]): SheetRecord['cells'] => {
+  const cells: SheetRecord['cells'] = {};
+  columns.forEach(({ role }, index) => {
+    const value = values[index] ?? '';
+    const text = role && (NUMERIC_ROLES.includes(role) ? value : removeContacts(value));
+    if (role && text) {
+      (cells[role] ??= []).push(text);
+    }
+  });
+  return cells;
+};
+
+/** One schedule text for each day that has a check mark or hours, such as "Friday 9am until 3pm". */
+const mergeDayCells = (columns: Column[], values: string[]): string[] => {
+  const scheduleByDay = new Map<string, string>();
+  columns.forEach(({ day, role }, index) => {
+    const value = values[index];
+    if (day && value && !UNCHECKED.test(value)) {
+      const hours = role === 'dayEnd' ? `until ${value}` : value.replace(CHECKED, '');
+      scheduleByDay.set(day, `${scheduleByDay.get(day) ?? day} ${hours}`);
+    }
+  });
+  return [...scheduleByDay.values()];
+};
+
+const parseRecord = (columns: Column[], { line, cells: values }: TableRow): SheetRecord => ({
+  line,
+  cells: { ...groupCellsByRole(columns, values), day: mergeDayCells(columns, values) },
+  problem: values.slice(columns.length).some(Boolean)
+    ? rowProblems.extraCells
+    : columns.map((column, index) => findCellProblem(column, values[index] ?? '')).find(Boolean),
+});
+
+export const parseRecords = (table: Table, homeRegion: string): SheetRecord[] => {
+  if (table.header.length > 1) {
+    const columns = resolveColumns(table);
+    return table.rows.map(row => parseRecord(columns, row));
+  }
+  const rows = table.header.length ? table.rows : dropTitleRows(table.rows);
+  return rows.map(({ line, cells }) => {
+    const { address, description } = parseBareRow(cells, homeRegion);
+    return { line, cells: { address: [address], description: [description] } };
+  });
+};

@@ -1,4 +1,4 @@
-import { MAX_SALE_DAYS, type SaleDay } from '@saturhaul/domain';
+import { addDaysTo, MAX_SALE_DAYS, type SaleDay } from '@saturhaul/domain';
 import { readDates } from './dates';
 import { readHours } from './hours';
 import { rowProblems } from './text';
@@ -21,7 +21,7 @@ interface Clause {
 
 const TO: Token = { kind: 'to', text: '-' };
 const MAX_TOKENS = MAX_SALE_DAYS * 6;
-const LONGEST_CELL = MAX_SALE_DAYS * 60;
+const MAX_SCHEDULE_LENGTH = MAX_SALE_DAYS * 60;
 const NOTHING_SAID = /^(n\/?a|tb[ad]|all day|[-?])$/i;
 
 const isTime = (token: Token | undefined): boolean => token?.kind === 'time';
@@ -50,17 +50,21 @@ const clausesOf = (tokens: Token[]): Clause[] => {
   return clauses;
 };
 
-const tokensOfCell = (cell: string): Token[] => {
-  const tokens = NOTHING_SAID.test(cell) ? [] : scheduleTokens(cell.slice(0, LONGEST_CELL));
-  if (cell.length > LONGEST_CELL || tokens.some(({ kind }) => kind === 'other')) {
+const tokenizeCell = (cell: string): Token[] => {
+  const tokens = NOTHING_SAID.test(cell) ? [] : scheduleTokens(cell);
+  if (tokens.some(({ kind }) => kind === 'other')) {
     throw new SheetProblem(rowProblems.unreadableSchedule(cell));
   }
   return tokens;
 };
 
-const clausesInColumns = ({ when, from, until }: ScheduleCells): Clause[] => {
-  const clauses = [...when, ...from].flatMap(cell => clausesOf(tokensOfCell(cell)));
-  const ends = until.flatMap(tokensOfCell);
+const parseColumnClauses = ({ when, from, until }: ScheduleCells): Clause[] => {
+  const scheduleText = [...when, ...from, ...until].join(' ');
+  if (scheduleText.length > MAX_SCHEDULE_LENGTH) {
+    throw new SheetProblem(rowProblems.unreadableSchedule(scheduleText));
+  }
+  const clauses = [...when, ...from].flatMap(cell => clausesOf(tokenizeCell(cell)));
+  const ends = until.flatMap(tokenizeCell);
   const joined = (part: keyof Clause, end: Token[]): Token[] => [
     ...clauses.flatMap(clause => clause[part]),
     ...(end.length ? [TO, ...end] : []),
@@ -103,7 +107,7 @@ const hasDays = ({ days }: Clause): boolean => days.length > 0;
 
 /** A row's days: from its columns, else from its description, else from the form. */
 export const readSchedule = (cells: ScheduleCells, form: SaleDay): SaleDay[] => {
-  const inColumns = clausesInColumns(cells);
+  const inColumns = parseColumnClauses(cells);
   const complete = inColumns.some(hasDays) && inColumns.some(({ hours }) => hours.length);
   const clauses = complete ? inColumns : [...inColumns, ...clausesInProse(cells.description)];
   const dayTokens = clauses.flatMap(({ days }) => days);
@@ -116,6 +120,11 @@ export const readSchedule = (cells: ScheduleCells, form: SaleDay): SaleDay[] => 
   const read = clauses.map(({ days, hours }) => ({ dates: readDates(days, form.date), hours }));
   const naming = inColumns.some(hasDays) ? read.slice(0, inColumns.length) : read;
   const named = [...new Set(naming.flatMap(({ dates }) => dates))].sort();
+  const lastDate = named.at(-1);
+  // A date this early is usually a submission timestamp, or a leftover from last year's list.
+  if (lastDate && lastDate < addDaysTo(form.date, -MAX_SALE_DAYS)) {
+    throw new SheetProblem(rowProblems.earlyDate(lastDate, form.date));
+  }
   const timed = read.filter(({ hours }) => hours.length);
   return (named.length ? named : [form.date]).map(date => {
     const clause =

@@ -3,7 +3,8 @@ export interface Token {
   text: string;
 }
 
-const MONTH = String.raw`(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)\b\.?`;
+const MONTH_NAME = String.raw`(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)`;
+const MONTH = String.raw`${MONTH_NAME}\b\.?`;
 const MERIDIEM = String.raw` ?[ap]\.?m\b\.?|[ap]\b`;
 const NOT_A_TIME = String.raw`(?![:.]\d|${MERIDIEM})`;
 const DAY = String.raw`\d{1,2}(?:st|nd|rd|th)?\b${NOT_A_TIME}`;
@@ -24,7 +25,7 @@ const PATTERNS = {
   time: String.raw`(?:12 ?)?noon\b|(?:\d{1,2}(?:[:.]\d\d){0,2}|\d{3,4})(?:${MERIDIEM}|\b)`,
   to: TO,
   only: String.raw`only\b`,
-  filler: String.raw`(?:and|from|on|at|open|hours|times?|starts?|the)\b`,
+  filler: String.raw`(?:and|from|on|at|open|hours|times?|starts?|the|daily|each day|rain or shine|no early birds|[ecmp][sd]t)\b`,
   other: String.raw`[\p{L}\p{N}]+|[|$%]`,
 };
 
@@ -41,6 +42,13 @@ const DAYS_OF_ONE_MONTH = new RegExp(
   String.raw`(?<!(?:^| )\d\d?(?:st|nd|rd|th)? )\b(${MONTH} |\d{1,2}/)(${DAY}(?:(?: ?(?:${TO}) ?| ?(?:, and|[,&]|and) ?(?!\d+ ?(?:${TO})))${DAY}(?!/)){1,13})(${YEAR})`,
   'gi',
 );
+// "11-12 June", but not the hours in "8-2 June 12".
+const DAYS_BEFORE_MONTH = new RegExp(
+  String.raw`(?<![\d/:.-]|${MONTH} )(${DAY})(?= ?(?:${TO}|&|and) ?${DAY} (${MONTH})(?! ${DAY}(?! ?-)))`,
+  'gi',
+);
+// "Jun-12" and "June12", but not the year in "12-Jun-27".
+const MONTH_JOINED_TO_DAY = new RegExp(String.raw`(?<!\d-)\b(${MONTH_NAME})-?(?=\d)`, 'gi');
 
 const spellOutDays = (_: string, month: string, days: string, year: string): string =>
   days.replace(/\d+(?:st|nd|rd|th)?/gi, day => `${month}${day}${year}`);
@@ -52,7 +60,9 @@ export const scheduleTokens = (text: string): Token[] => {
     .replace(/[\p{Pd}−]/gu, '-')
     .replace(/\s+/g, ' ')
     .replace(/(?<=\d)T(?=\d\d:)/g, ' ')
-    .replace(/ (?:0?0:00(?::00)?|12:00:00 AM)\b/g, '')
+    .replace(/(?<=\d) (?:0?0:00(?::00)?|12:00(?::00)? AM)\b/g, '')
+    .replace(MONTH_JOINED_TO_DAY, '$1 ')
+    .replace(DAYS_BEFORE_MONTH, '$1 $2')
     .replace(DAYS_OF_ONE_MONTH, spellOutDays);
   return [...plain.matchAll(TOKEN)].flatMap(match => {
     const kind = KINDS.find(name => match.groups?.[name]);
@@ -62,9 +72,3 @@ export const scheduleTokens = (text: string): Token[] => {
 
 export const isDay = (token: Token | undefined): boolean =>
   token?.kind === 'date' || token?.kind === 'weekday';
-
-/** A header such as "Friday", "Saturday hours" or "Sat 6/12". */
-export const namesOneDay = (text: string): boolean => {
-  const tokens = scheduleTokens(text);
-  return isDay(tokens[0]) && tokens.every(({ kind }) => kind !== 'other');
-};

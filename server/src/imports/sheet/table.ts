@@ -1,5 +1,5 @@
 import { stripVTControlCharacters } from 'node:util';
-import { isAddressRole, roleOf } from './columns';
+import { getHeaderRole, isAddressRole } from './columns';
 import { MAX_SHEET_COLUMNS } from './limits';
 
 export interface TableRow {
@@ -17,8 +17,9 @@ export interface Table {
 export const LINES_ABOVE_HEADER = 30;
 
 const STREET_ADDRESS =
-  /^\d[\d/½-]*[a-z]?,? (?:\d\/\d )?(?:\d+(?:st|nd|rd|th)\b|(?![ap]m\b)\p{L})/iu;
-const CODE_FENCE = /^```\w*$/;
+  /^\d[\d/½-]*[a-z]?(?:,| -)? (?:\d\/\d )?(?:\d+(?:st|nd|rd|th)\b|(?![ap]m\b)\p{L})/iu;
+// A Markdown code fence, table rule or horizontal rule.
+const MARKUP_CELL = /^(```\w*|[-=_:]{3,})$/;
 
 export const looksLikeAddress = (cell: string): boolean => STREET_ADDRESS.test(cell);
 
@@ -31,7 +32,7 @@ const tidy = (cell: string): string =>
     .replace(/(?!\n)\p{Cc}/gu, '')
     .trim();
 
-export const knownColumns = (cells: string[]): number => cells.filter(roleOf).length;
+export const knownColumns = (cells: string[]): number => cells.filter(getHeaderRole).length;
 
 /** Finds the header under any titles, and drops empty lines. */
 export const tableOf = (lines: string[][]): Table => {
@@ -40,13 +41,13 @@ export const tableOf = (lines: string[][]): Table => {
       line: index + 1,
       cells: cells.slice(0, MAX_SHEET_COLUMNS).map(tidy),
     }))
-    .filter(({ cells }) => cells.some(cell => cell && !CODE_FENCE.test(cell)));
+    .filter(({ cells }) => cells.some(cell => cell && !MARKUP_CELL.test(cell)));
   // A title may say "address" too. The header names more columns, or else comes after it.
   const header = rows
     .slice(0, LINES_ABOVE_HEADER)
     .filter(
       ({ cells }) =>
-        cells.map(roleOf).some(isAddressRole) &&
+        cells.map(getHeaderRole).some(isAddressRole) &&
         !cells.some(cell => looksLikeAddress(cell) && !/^20\d\d /.test(cell)),
     )
     .sort((a, b) => knownColumns(a.cells) - knownColumns(b.cells))

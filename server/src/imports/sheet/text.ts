@@ -17,6 +17,9 @@ export const fileProblems = {
   unpacksTooLarge:
     'The workbook unpacks to over 40 MB. Copy its sales to a new one, or paste them.',
   tooManyCells: 'The workbook spans too many cells. Copy its sales to a new one, or paste them.',
+  tooManySheets: 'The workbook has over 100 sheets. Copy its sales to a new one, or paste them.',
+  tooMuchText: 'The workbook holds over 5 MB of text. Split it, and import each part.',
+  longLine: (line: number): string => `Line ${line} has over 50,000 characters. Shorten it.`,
   empty: 'The file has no rows to import.',
   noAddresses: 'No addresses were found. Head their column “Address”.',
   severalSheets: (names: string[]): string =>
@@ -32,6 +35,10 @@ export const rowProblems = {
   extraCells: 'The row has more cells than the header. Put quotes around text that has commas.',
   unreadableDate: (text: string): string =>
     `${quoted(text)} is not a real date. Write it like 6/12/2027.`,
+  dateForHours: (text: string): string =>
+    `${quoted(text)} is a date, not hours. Spreadsheets turn 8-2 into one, so write 8am-2pm.`,
+  earlyDate: (date: string, formDate: string): string =>
+    `The date ${date} is weeks before ${formDate}, the one you gave. Correct either, or remove the column if it isn’t the sale’s date.`,
   ambiguousDate: (text: string, readings: string[]): string =>
     `The date ${quoted(text)} could be ${readings.join(' or ')}. Write it one of those ways.`,
   wrongWeekday: (weekday: string, date: string): string =>

@@ -1,7 +1,13 @@
 import { MINUTE_MS, toIso } from '@saturhaul/domain';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
-import { MAX_UNPACKED_BYTES, MAX_WORKBOOK_CELLS } from './limits';
+import {
+  MAX_SHEET_BYTES,
+  MAX_UNPACKED_BYTES,
+  MAX_WORKBOOK_CELLS,
+  MAX_WORKSHEET_ROWS,
+  MAX_WORKSHEETS,
+} from './limits';
 import { fileProblems } from './text';
 import { SheetProblem } from './SheetProblem';
 
@@ -44,11 +50,18 @@ const unpackXml = (file: Buffer): [name: string, xml: Buffer][] => {
   return [...parts].map(([name, chunks]) => [name, Buffer.concat(chunks)]);
 };
 
-/** The reader fills in every empty cell, so one far-off cell would cost gigabytes. */
-const cellsSpanned = (xml: Buffer): number => {
+/** LibreOffice and Excel store formatted but empty cells and rows, down to row 1,048,576. */
+const removeEmptyCells = (xml: string): string =>
+  xml.replace(/<c\b[^<>]*\/>/g, '').replace(/<row\b[^<>]*(?:\/>|><\/row>)/g, '');
+
+const countElements = (xml: string, tagName: string): number =>
+  xml.match(new RegExp(String.raw`<(?:\w+:)?${tagName}\b`, 'g'))?.length ?? 0;
+
+/** The reader allocates every cell up to the last one, so one distant cell would cost gigabytes. */
+const countSpannedCells = (xml: string): number => {
   let [rows, columns] = [0, 1];
   const references = xml.includes('sheetData')
-    ? xml.toString().matchAll(/(?<!xmlns:)\br\s*=\s*["']([^"'<]*)/g)
+    ? xml.matchAll(/(?<!xmlns:)\br\s*=\s*["']([^"'<]*)/g)
     : [];
   for (const [, reference] of references) {
     const [, letters = '', row = Infinity] = /^([A-Z]*)(\d+)$/.exec(reference) ?? [];
@@ -59,6 +72,25 @@ const cellsSpanned = (xml: Buffer): number => {
     );
   }
   return rows * columns;
+};
+
+/** A new archive of the XML entries within the limits, so that the reader sees nothing else. */
+const repackWithinLimits = (file: Buffer): Blob => {
+  const entries = unpackXml(file).map(([name, bytes]) => ({
+    name,
+    xml: removeEmptyCells(bytes.toString()),
+  }));
+  if (entries.some(({ xml }) => countElements(xml, 'sheet') > MAX_WORKSHEETS)) {
+    throw new SheetProblem(fileProblems.tooManySheets);
+  }
+  if (entries.some(({ xml }) => countElements(xml, 'row') > MAX_WORKSHEET_ROWS)) {
+    throw new SheetProblem(fileProblems.tooManyRows);
+  }
+  if (entries.reduce((sum, { xml }) => sum + countSpannedCells(xml), 0) > MAX_WORKBOOK_CELLS) {
+    throw new SheetProblem(fileProblems.tooManyCells);
+  }
+  const files = Object.fromEntries(entries.map(({ name, xml }) => [name, Buffer.from(xml)]));
+  return new Blob([zipSync(files, { level: 0 })]);
 };
 
 /** A workbook holds a time of day as a moment on its day zero, and a date as that day's midnight. */
@@ -72,21 +104,26 @@ const cellText = (value: unknown): string => {
   return [date > '1905' && date, time !== '00:00' && time].filter(Boolean).join(' ');
 };
 
+/** Cells can share one stored string, so this may far exceed the size of the XML. */
+const countCharacters = (worksheets: Worksheet[]): number =>
+  worksheets.flatMap(({ lines }) => lines.flat()).reduce((sum, cell) => sum + cell.length, 0);
+
 export const readWorkbook = async (file: Buffer): Promise<Worksheet[]> => {
   try {
-    const parts = unpackXml(file);
-    if (parts.reduce((sum, [, xml]) => sum + cellsSpanned(xml), 0) > MAX_WORKBOOK_CELLS) {
-      throw new SheetProblem(fileProblems.tooManyCells);
-    }
-    // Packed again, so that the reader sees only what was measured.
-    const sheets = await readExcelFile(
-      new Blob([zipSync(Object.fromEntries(parts), { level: 0 })]),
-    );
-    return sheets.map(({ sheet, data }) => ({
-      name: sheet,
+    const sheets = await readExcelFile(repackWithinLimits(file));
+    // A malformed workbook can list one worksheet many times, which would multiply its cells.
+    const namesByData = new Map(sheets.map(({ sheet, data }) => [data, sheet]));
+    const worksheets = [...namesByData].map(([data, name]) => ({
+      name,
       lines: data.map(row => row.map(cellText)),
     }));
+    if (countCharacters(worksheets) > MAX_SHEET_BYTES) {
+      throw new SheetProblem(fileProblems.tooMuchText);
+    }
+    return worksheets;
   } catch (error) {
-    throw error instanceof SheetProblem ? error : new SheetProblem(fileProblems.notWorkbook);
+    throw error instanceof SheetProblem
+      ? error
+      : new SheetProblem(fileProblems.notWorkbook, { cause: error });
   }
 };
