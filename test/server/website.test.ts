@@ -105,6 +105,20 @@ test('a form sent twice makes one sale, and a pin far from the town makes none',
   assert.equal((await seller.ok('GET', '/me/sales')).sales.length, 1);
 });
 
+test('both coordinates may be pasted into the latitude field', async () => {
+  const seller = await backend.signIn();
+  await post('/listings/new', listingForm({ lat: '41.92, -87.71', lng: '' }), cookieOf(seller));
+  const [{ lat, lng }] = (await seller.ok('GET', '/me/sales')).sales;
+  assert.deepEqual({ lat, lng }, { lat: 41.92, lng: -87.71 });
+});
+
+test('an unknown path returns HTML to browsers and JSON to API clients', async () => {
+  const page = await guest.get('/unknown', { accept: 'text/html,*/*' });
+  assert.equal(page.status, 404);
+  assert.match(page.body, /<h1>Nothing here/);
+  assert.equal((await guest.get('/unknown')).body.error.code, 'not_found');
+});
+
 test("hidden sales appear on no page but their owner's", async () => {
   const seller = await backend.signIn();
   const event = await postEvent(seller);

@@ -12,6 +12,7 @@ import type { Clock } from '../clock';
 import { notFound, rateLimited } from '../errors';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
+import { sendErrorPage } from '../website/errorPage';
 import { loggerOptions } from './logging';
 import { sendRefusal } from './refusal';
 import { validatorCompiler } from './validation';
@@ -51,8 +52,10 @@ export const registerPlugins = async (app: FastifyInstance, services: Services):
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendRefusal);
-  app.setNotFoundHandler(() => {
-    throw notFound('There is nothing at this address.');
+  app.setNotFoundHandler((request, reply) => {
+    const error = notFound('There is nothing at this address.');
+    const acceptsHtml = request.headers.accept?.startsWith('text/html');
+    return acceptsHtml ? sendErrorPage(error, request, reply) : reply.send(error);
   });
 
   app.addHook('onRequest', async ({ headers }, reply) => {

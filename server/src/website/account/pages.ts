@@ -52,15 +52,21 @@ export const codePage = (form: FormState): Page => {
 };
 
 /** Mail scanners open links, so the token is spent only by a button. */
-export const linkPage = (token: string, next?: string): Page =>
-  messagePage(
+export const renderLinkPage = (token: string, next?: string): Page => {
+  const appPath = `/sign-in?token=${encodeURIComponent(token)}`;
+  // `next` is set only if the link was requested on the website.
+  const buttons = next
+    ? html`<button class="button">${signIn.continueHere}</button> ${openAppButton(appPath)}`
+    : html`${openAppButton(appPath, 'filled')}
+        <button class="button outlined">${signIn.continueHere}</button>`;
+  return messagePage(
     signIn.linkTitle,
     signIn.linkHint,
     html`<form class="tight" method="post" action="/sign-in/link">
-      ${hidden({ token, next })} ${openAppButton(`/sign-in?token=${encodeURIComponent(token)}`)}
-      <button class="button ${!next && 'outlined'}">${signIn.continueHere}</button>
+      ${hidden({ token, next })} ${buttons}
     </form>`,
   );
+};
 
 export const accountPage = ({ email }: User): Page => ({
   title: account.title,

@@ -11,7 +11,7 @@ import type { Routes } from '../../services';
 import { SESSION_COOKIE } from '../session';
 import { refuseForm } from '../refuse';
 import { sendPage } from '../ui/page';
-import { accountPage, codePage, deleteAccountPage, emailPage, linkPage } from './pages';
+import { accountPage, codePage, deleteAccountPage, emailPage, renderLinkPage } from './pages';
 
 const valuesSchema = z.record(z.string(), z.string().optional());
 const codeSchema = emailLinkRequestSchema.extend({ code: signInCodeSchema });
@@ -40,7 +40,7 @@ export const accountRoutes: Routes = async (app, { services }) => {
     { schema: { querystring: valuesSchema } },
     ({ query: { token, next }, session }, reply) => {
       if (token) {
-        return sendPage(reply, linkPage(token, next));
+        return sendPage(reply, renderLinkPage(token, next));
       }
       return session
         ? reply.redirect(destination(next), 303)

@@ -1,4 +1,4 @@
-import { html, type Html } from '@saturhaul/domain';
+import { html, type Html, type HtmlValue } from '@saturhaul/domain';
 import type { Sharing } from '../../imports/form';
 import { becomesSale, OUTCOMES, type ReviewedRow } from '../../imports/review';
 import { untitledSale } from '../../imports/sheet/text';
@@ -20,6 +20,9 @@ import { notice } from '../ui/parts';
 const { importing: words, fields, site } = text;
 
 const TONES = { placed: 'muted', draft: 'accent', duplicate: 'muted', refused: 'error' };
+
+// Rows that need attention come first, because a list can have thousands.
+const SECTION_ORDER = ['refused', 'draft', 'duplicate', 'placed'] as const;
 
 const countOf = (rows: ReviewedRow[], outcome: ReviewedRow['outcome']): number =>
   rows.filter(row => row.outcome === outcome).length;
@@ -95,9 +98,23 @@ const reviewedRow = ({
       ${title !== untitledSale(address) && html`<p class="small">${title}</p>`}
       <p class="small muted lines">${description}</p>
       ${days.map(day => html`<p class="small">${formatSpan([day])} · ${formatHours(day)}</p>`)}
-      <p class="small ${TONES[outcome]}">${problem ?? words.placed}</p>
+      <p class="small ${TONES[outcome]}">${problem}</p>
     </div>
   </li>`;
+
+const renderOutcomeSection = (rows: ReviewedRow[], outcome: ReviewedRow['outcome']): HtmlValue => {
+  const sectionRows = rows.filter(row => row.outcome === outcome);
+  return (
+    sectionRows.length > 0 &&
+    html`<section aria-labelledby="${outcome}">
+      <h2 id="${outcome}">${words.outcomes[outcome]}</h2>
+      <p class="small muted">${words.outcomeHints[outcome]}</p>
+      <ul class="rows">
+        ${sectionRows.map(reviewedRow)}
+      </ul>
+    </section>`
+  );
+};
 
 /** The page carries the rows and the form itself, so that the server keeps nothing in between. */
 export const reviewPage = (
@@ -118,14 +135,14 @@ export const reviewPage = (
     body: html`
       <h1>${words.reviewTitle}</h1>
       <dl class="figures">${figures}</dl>
-      ${notice(count ? words.reviewHint : words.nothingNew)}
-      <p>${fields.visibility}: <strong>${fields.visibilities[visibility]}</strong></p>
+      ${notice(count === 0 && words.nothingNew)}
       <form method="post" action="/import" enctype="multipart/form-data">
         ${hidden(values)}
-        <button class="text-button" name="intent" value="change">${words.change}</button>
-        <ul class="rows">
-          ${rows.map(reviewedRow)}
-        </ul>
+        <div>
+          <p>${fields.visibility}: <strong>${fields.visibilities[visibility]}</strong></p>
+          <button class="text-button" name="intent" value="change">${words.change}</button>
+        </div>
+        ${SECTION_ORDER.map(outcome => renderOutcomeSection(rows, outcome))}
         ${count > 0 &&
         html`<div class="actions submit-bar">
           <button class="button" name="intent" value="import">${words.confirm(count)}</button>

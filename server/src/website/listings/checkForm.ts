@@ -3,7 +3,7 @@ import { parseAddress } from '../../geocoding/address';
 import { houseKey } from '../../geocoding/addressKey';
 import { geocode } from '../../geocoding/geocode';
 import { isSameLocality } from '../../geocoding/houses';
-import { isFarFromTown, readPin } from '../../geocoding/typedPin';
+import { isFarFromTown, readPin, splitCoordinates } from '../../geocoding/typedPin';
 import { eventLinkSchema } from '../../imports/form';
 import type { Services } from '../../services';
 import { text } from '../text';
@@ -31,7 +31,7 @@ const findPin = async (
   before?: OwnSale,
 ): Promise<Pin | Refusal> => {
   if (lat.trim() || lng.trim()) {
-    const pin = readPin(lat, lng);
+    const pin = lng.trim() ? readPin(lat, lng) : readPin(...splitCoordinates(lat));
     return pin && !isFarFromTown(pin, parseAddress(address))
       ? pin
       : { errors: { lat: pin ? words.distantPin : words.badPin } };

@@ -19,7 +19,7 @@ legend {
   gap: 4px;
   min-width: 0;
 }
-.field > label,
+.field > label:not(.choice),
 .field > legend {
   margin: 0;
   font-size: 0.9375rem;
@@ -49,6 +49,13 @@ legend {
   background: var(--page);
   color: inherit;
   font: inherit;
+}
+.field > select {
+  appearance: none;
+  padding-right: 40px;
+  background-image: url('/site/chevron.svg');
+  background-position: right 12px center;
+  background-repeat: no-repeat;
 }
 .field > textarea {
   resize: vertical;

@@ -59,7 +59,7 @@ body {
   margin: 0;
   background: var(--page);
   color: var(--text);
-  font: 16px/1.5 Roboto, system-ui, sans-serif;
+  font: 1rem/1.5 Roboto, system-ui, sans-serif;
   overflow-wrap: anywhere;
 }
 h1,
@@ -76,6 +76,7 @@ figure {
 h1 {
   font-size: clamp(1.5rem, 4vw, 2rem);
   line-height: 1.2;
+  text-wrap: balance;
 }
 h2 {
   font-size: 1.25rem;
@@ -86,6 +87,15 @@ h3 {
 }
 a {
   color: var(--accent-text);
+}
+@media (hover: hover) {
+  .button:hover {
+    box-shadow: 0 0 0 3px var(--divider);
+  }
+  a:not(.button, .brand):hover,
+  .text-button:hover {
+    text-decoration: underline;
+  }
 }
 a:active,
 button:active,
@@ -187,13 +197,6 @@ section {
   align-items: start;
   gap: 20px 40px;
 }
-.heading {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
-  justify-content: space-between;
-  gap: 12px;
-}
 .muted {
   color: var(--muted);
 }
@@ -209,12 +212,6 @@ section {
 }
 .lines {
   white-space: pre-line;
-}
-.prose ul {
-  padding-left: 20px;
-}
-.prose li + li {
-  margin-top: 4px;
 }
 .unseen {
   position: absolute;
@@ -264,13 +261,14 @@ section {
 .links {
   display: flex;
   flex-wrap: wrap;
-  column-gap: 16px;
+  margin-inline: -10px;
 }
 .links a {
   display: flex;
   align-items: center;
   min-width: 44px;
   min-height: 44px;
+  padding-inline: 10px;
   font-weight: 600;
   text-decoration: none;
 }
@@ -313,6 +311,9 @@ section {
 .rows > li > div {
   flex: 1;
   min-width: 0;
+}
+.rows > .fact > div {
+  align-self: center;
 }
 .rows .title {
   color: var(--text);
@@ -425,12 +426,13 @@ section {
 
 .figures {
   display: flex;
-  gap: 12px;
+  flex-wrap: wrap;
+  gap: 8px;
   text-align: center;
 }
 .figures > div {
   display: flex;
-  flex: 1;
+  flex: 1 1 auto;
   flex-direction: column-reverse;
   justify-content: start;
 }

@@ -1,6 +1,7 @@
 import { html, thumbnailOf, type EventPage, type Html, type Sale } from '@saturhaul/domain';
 import type { Settings } from '../../settings';
 import { text } from '../text';
+import { createProjection, renderDrawing } from '../ui/drawing';
 import { formatSpan } from '../ui/format';
 import { openAppButton, type Page } from '../ui/page';
 import { notice, storeButtons, thumbnail } from '../ui/parts';
@@ -8,30 +9,14 @@ import { whenAndWhere } from './salePage';
 
 const { shared: words } = text;
 
-const DRAWING = { width: 400, height: 260, filled: 0.85 };
-
-/** The outline and its sales, north up. The website has no map tiles to put under them. */
-const outlineDrawing = ({ areaPolygon, sales }: EventPage): Html => {
-  const [[south, north], [west, east]] = [0, 1].map(axis => {
-    const degrees = areaPolygon.map(corner => corner[axis]);
-    return [Math.min(...degrees), Math.max(...degrees)];
-  });
-  const { width, height, filled } = DRAWING;
-  const narrowing = Math.cos((south * Math.PI) / 180);
-  const scale = filled * Math.min(width / ((east - west) * narrowing), height / (north - south));
-  const x = (lng: number): string =>
-    (width / 2 + (lng - (west + east) / 2) * narrowing * scale).toFixed(1);
-  const y = (lat: number): string => (height / 2 - (lat - (south + north) / 2) * scale).toFixed(1);
-  const corners = areaPolygon.map(([lat, lng]) => `${x(lng)},${y(lat)}`).join(' ');
-  return html`<svg
-    class="drawing"
-    viewBox="0 0 ${width} ${height}"
-    role="img"
-    aria-label="${words.eventMap}"
-  >
-    <polygon class="area" points="${corners}" />
-    ${sales.map(({ lat, lng }) => html`<circle cx="${x(lng)}" cy="${y(lat)}" r="6" />`)}
-  </svg>`;
+const renderOutline = ({ areaPolygon, sales }: EventPage): Html => {
+  const vertices = areaPolygon.map(([lat, lng]) => ({ lat, lng }));
+  const project = createProjection(vertices);
+  const points = vertices.map(project).map(({ x, y }) => `${x},${y}`);
+  return renderDrawing(words.eventMap, [
+    html`<polygon class="area" points="${points.join(' ')}" />`,
+    sales.map(project).map(({ x, y }) => html`<circle cx="${x}" cy="${y}" r="6" />`),
+  ]);
 };
 
 const member = ({ id, title, address, days, photoUrls }: Sale): Html =>
@@ -80,7 +65,7 @@ export const eventPage = (settings: Settings, event: EventPage): Page => {
         ${openAppButton(`/e/${id}`)}
       </div>
       ${description && html`<p class="lines">${description}</p>`}
-      ${event.areaPolygon.length > 0 && outlineDrawing(event)}
+      ${event.areaPolygon.length > 0 && renderOutline(event)}
       <section>
         <h2>${words.sales(sales.length)}</h2>
         ${sales.length

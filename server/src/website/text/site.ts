@@ -68,7 +68,7 @@ export const landing = {
 };
 
 export const shared = {
-  brokenLink: 'This link isn’t whole. Ask for it again.',
+  brokenLink: 'This link is incomplete. Ask for it again.',
   ended: 'This sale has ended.',
   eventEnded: 'This event has ended.',
   onlyYou: 'Only you can see this page for now.',

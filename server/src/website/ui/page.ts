@@ -87,8 +87,8 @@ export const messagePage = (title: string, hint: string, actions?: Html): Page =
 });
 
 /** Opens one of the website's paths, such as `/s/<token>`, in the installed app. */
-export const openAppButton = (path: string): Html =>
-  html`<a class="button outlined" href="saturhaul:/${path}">${site.openApp}</a>`;
+export const openAppButton = (path: string, variant: 'filled' | 'outlined' = 'outlined'): Html =>
+  html`<a class="button ${variant}" href="saturhaul:/${path}">${site.openApp}</a>`;
 
 /** Asks before something is deleted. Confirming posts to the page's own address. */
 export const confirmPage = (
