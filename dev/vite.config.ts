@@ -1,32 +1,12 @@
-import { transformAsync } from '@babel/core';
-import { defineConfig, type Plugin } from 'vite';
+import { defineConfig } from 'vite';
 import { fromRoot, WEB_BUILD_DIR } from './paths';
-
-// Without this, drag-to-reorder and the carousel silently do nothing.
-const worklets: Plugin = {
-  name: 'worklets',
-  transform: {
-    filter: { id: /\.[jt]sx?$/, code: /from ['"]react-native-(reanimated|gesture-handler)['"]/ },
-    async handler(code, filename) {
-      const result = await transformAsync(code, {
-        filename,
-        configFile: false,
-        babelrc: false,
-        parserOpts: { plugins: ['jsx', 'typescript'] },
-        plugins: [
-          ['react-native-worklets/plugin', { omitNativeOnlyData: true, disableSourceMaps: true }],
-        ],
-      });
-      return { code: result?.code ?? code, map: null };
-    },
-  },
-};
+import { workletsPlugin } from './workletsPlugin';
 
 export default defineConfig({
   root: fromRoot('dev'),
   base: '/app/',
   logLevel: 'error',
-  plugins: [worklets],
+  plugins: [workletsPlugin],
   define: { __DEV__: false, global: 'globalThis' },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],

@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../../src/App';
+import { resetClippedViewScroll } from './clipping';
 import type { Conditions } from './conditions';
 import { controls, device } from './device';
 import { conditions, onConditionChange } from './state';
@@ -11,6 +12,7 @@ const applyInsets = ({ top, bottom }: Conditions['insets']): void => {
 
 applyInsets(conditions.get().insets);
 onConditionChange('insets', applyInsets);
+document.addEventListener('scroll', resetClippedViewScroll, { capture: true });
 window.phone = controls;
 
 // A phone has its fonts before the first frame.
