@@ -129,6 +129,7 @@ test('printing makes a white US Letter PDF, and keeps the name out of its path',
     height: 792,
     bgColor: '#FFFFFF',
     shouldPrintBackgrounds: true,
+    padding: 29,
   });
   expect(Printer.print).toHaveBeenCalledWith({
     filePath: '/cache/1.pdf',
@@ -159,6 +160,18 @@ test('the keychain keeps an entry for each key on this phone, and reports a fail
     service: 'session',
     accessible: 'thisDeviceOnly',
   });
+});
+
+test('a keychain read is retried after a transient error', async () => {
+  getGenericPassword
+    .mockRejectedValueOnce(new Error('Keystore is busy'))
+    .mockResolvedValueOnce({ password: 'token' });
+  expect(await keychain.getItem('session')).toBe('token');
+});
+
+test('a keychain read rejects after a persistent error', async () => {
+  getGenericPassword.mockRejectedValue(new Error('Key was invalidated'));
+  await expect(keychain.getItem('session')).rejects.toThrow('Key was invalidated');
 });
 
 test('the connection is reported when it changes, without polling another service', () => {

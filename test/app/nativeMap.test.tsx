@@ -260,6 +260,11 @@ test('a still map leaves touches to the page', () => {
   expect(nativeMap().props).toMatchObject({ scrollEnabled: false, zoomEnabled: false });
 });
 
+test("the map's parent view is never flattened", () => {
+  render(surface());
+  expect(screen.root.props.collapsable).toBe(false);
+});
+
 test('lines, areas and circles get their points and colors', () => {
   const colors = { stroke: '#E4760F', fill: '#FFF5E6' };
   const nativeColors = { strokeColor: '#E4760F', fillColor: '#FFF5E6' };

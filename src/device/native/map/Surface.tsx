@@ -47,7 +47,8 @@ export const Surface = ({
 
   return (
     // Google's map swallows touches even when it can't move, so a page couldn't scroll over it.
-    <View style={styles.fill} pointerEvents={interactive ? 'auto' : 'none'}>
+    // In a collapsable view, a `pointerEvents` change re-parents the map, and Android rebuilds it.
+    <View collapsable={false} style={styles.fill} pointerEvents={interactive ? 'auto' : 'none'}>
       <MapView
         ref={map}
         {...layerProps(layers)}
