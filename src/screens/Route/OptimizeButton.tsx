@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../components/PillButton';
@@ -8,6 +9,7 @@ import { optimizeRoute, selectIsOptimizeLocked } from '../../store/plan';
 export const OptimizeButton = ({ date }: { date: string }): ReactElement => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const isLocked = useAppSelector(state => selectIsOptimizeLocked(state, date));
   const { attempt, busy } = useAttempt();
   return (
@@ -18,7 +20,7 @@ export const OptimizeButton = ({ date }: { date: string }): ReactElement => {
       label={t('route.optimize.label')}
       locked={isLocked}
       busy={busy}
-      onPress={() => attempt(() => dispatch(optimizeRoute(date)))}
+      onPress={() => attempt(() => dispatch(optimizeRoute(date, navigation.isFocused)))}
     />
   );
 };

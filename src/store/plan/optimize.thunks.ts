@@ -23,41 +23,45 @@ import {
   selectRouteStops,
   selectUnvisitedStops,
 } from './plan.selectors';
-import { routeOptimized } from './plans.slice';
+import { optimizeRequested, routeOptimized } from './plans.slice';
 import { nextTapTime } from './queue.thunks';
 import { reorderStops, showUndoable } from './route.thunks';
 import { canCallAs, inTurn, sendThenPull } from './sync.thunks';
 
-const LEAST_SHOWN_METERS = METERS_PER_MILE / 10;
+const MIN_DISPLAYED_METERS = METERS_PER_MILE / 10;
 
 export const selectIsOptimizeLocked = (state: RootState, date: string): boolean =>
   !mayOptimize(selectUnvisitedStops(state, date).length, selectIsPremium(state));
 
 const describeSaving = (meters: number): string =>
-  meters < LEAST_SHOWN_METERS
+  meters < MIN_DISPLAYED_METERS
     ? i18n.t('route.optimize.savedLittle')
     : i18n.t('route.optimize.saved', { miles: formatMiles(meters) });
 
-const askForOrder =
+const requestOptimizedOrder =
   (userId: string, date: string, start: Point): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, { http }) => {
-    const manualIds = selectRouteStops(getState(), date).map(stop => stop.sale.id);
+    const getStopIds = (): string[] => selectRouteStops(getState(), date).map(stop => stop.sale.id);
+    const manualIds = getStopIds();
     const manual = selectUnvisitedStops(getState(), date).map(stop => stop.sale);
     const tappedAt = dispatch(nextTapTime());
-    const answer = await http
+    dispatch(optimizeRequested({ userId, tappedAt }));
+    const result = await http
       .post('/routes/optimize', { date, start, changedAt: toIso(tappedAt) }, { quiet: true })
       .then(({ data }) => routeSchema.parse(data))
       .catch(toFailure);
     if (selectUserId(getState()) !== userId) {
       return false;
     }
-    if ('status' in answer) {
-      // The server may have reordered before its answer was lost, and the user is told otherwise.
-      await dispatch<unknown>(isTemporary(answer) ? reorderStops(date, manualIds) : refreshUser());
+    if ('status' in result) {
+      // The server may have applied the request, so the displayed order is sent to override it.
+      await dispatch<unknown>(
+        isTemporary(result) ? reorderStops(date, getStopIds()) : refreshUser(),
+      );
       return false;
     }
 
-    const { stopIds, optimizedAt } = answer;
+    const { stopIds, optimizedAt } = result;
     const route = setStopOrder(selectRoute(getState(), date), stopIds, tappedAt, optimizedAt);
     const plan = withRoute(selectAccountPlan(getState()), date, route);
     dispatch(routeOptimized({ userId, plan, tappedAt }));
@@ -81,7 +85,7 @@ const syncThenOptimize =
       inTurn(async () => {
         const synced = await dispatch(sendThenPull(userId));
         if (synced && canCallAs(getState(), userId)) {
-          optimized = await dispatch(askForOrder(userId, date, { lat, lng }));
+          optimized = await dispatch(requestOptimizedOrder(userId, date, { lat, lng }));
         }
         return synced;
       }),
@@ -89,18 +93,22 @@ const syncThenOptimize =
     return optimized;
   };
 
+/**
+ * `canPrompt` is checked after a 401 or 402, so that a slow response opens neither Sign in nor the
+ * purchase sheet over another screen, such as Driving Mode.
+ */
 export const optimizeRoute =
-  (date: string): AppThunk<Promise<void>> =>
+  (date: string, canPrompt: () => boolean): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
     const userId = selectUserId(getState());
-    const isBarred = (): boolean =>
+    const isAccessDenied = (): boolean =>
       !selectSignedIn(getState()) || selectIsOptimizeLocked(getState(), date);
-    const clearTheWay = async (): Promise<boolean> =>
+    const requireAccess = async (): Promise<boolean> =>
       (await dispatch(requireSignIn())) &&
       (!selectIsOptimizeLocked(getState(), date) || (await dispatch(requirePremium('optimize')))) &&
       selectUserId(getState()) === userId;
 
-    if (!userId || !(await clearTheWay())) {
+    if (!userId || !(await requireAccess())) {
       return;
     }
     const start = await dispatch(locate());
@@ -109,8 +117,8 @@ export const optimizeRoute =
     }
     let optimized = await dispatch(syncThenOptimize(userId, date, start));
     // The server may be the first to know that the sign-in or the subscription has ended.
-    if (!optimized && isBarred()) {
-      if (!(await clearTheWay())) {
+    if (!optimized && isAccessDenied() && canPrompt()) {
+      if (!(await requireAccess())) {
         return;
       }
       optimized = await dispatch(syncThenOptimize(userId, date, start));

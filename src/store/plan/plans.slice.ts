@@ -52,6 +52,10 @@ export const plansSlice = createSlice({
       sales: tap.sales,
       outbox: [...account.outbox, tap.change],
     })),
+    /** Reserves `tappedAt`, so that later changes outrank the request even if it arrives last. */
+    optimizeRequested: forAccount<{ tappedAt: number }>((account, { tappedAt }) =>
+      withTap(account, { plan: account, tappedAt }),
+    ),
     routeOptimized: forAccount(withTap),
     changesSettled: forAccount<{ count: number }>((account, { count }) => ({
       ...account,
@@ -92,6 +96,7 @@ export const plansSlice = createSlice({
 
 export const {
   changeQueued,
+  optimizeRequested,
   routeOptimized,
   changesSettled,
   changeRefused,

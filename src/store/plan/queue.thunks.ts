@@ -19,7 +19,7 @@ export const nextTapTime = (): AppThunk<number> => (dispatch, getState) =>
  */
 export const queueChange =
   (tap: QueuedChange, newStops: readonly Sale[] = []): AppThunk<Promise<boolean>> =>
-  async (dispatch, getState) => {
+  async (dispatch, getState, { flush }) => {
     if (!selectUserId(getState())) {
       await dispatch(requireSignIn());
     }
@@ -42,6 +42,8 @@ export const queueChange =
       return false;
     }
     dispatch(changeQueued({ userId, change, plan, sales, tappedAt }));
+    // redux-persist writes from a timer, and Android suspends timers in the background.
+    void flush();
     return true;
   };
 
