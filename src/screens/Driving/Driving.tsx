@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useEffect } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,6 +24,8 @@ export const Driving = ({ navigation, route }: ScreenProps<'Driving'>): ReactEle
   const insets = useSafeAreaInsets();
   const position = useLivePosition();
   const stops = useAppSelector(state => selectRouteStops(state, date));
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
   const nextStop = stops.find(stop => !stop.visited);
 
   useFocusEffect(useCallback(() => device.keepAwake(), [device]));
@@ -33,16 +35,28 @@ export const Driving = ({ navigation, route }: ScreenProps<'Driving'>): ReactEle
   }, [dispatch, date]);
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <NextStopHeader
-        date={date}
-        nextStop={nextStop}
-        stopCount={stops.length}
+    <View style={styles.screen}>
+      <DrivingMap
+        stops={stops}
         position={position}
-        onExit={() => navigation.goBack()}
+        padding={{ top: headerHeight, bottom: footerHeight }}
       />
-      <DrivingMap stops={stops} position={position} />
-      <View style={styles.footer}>
+      <View
+        style={[styles.overlay, { paddingTop: insets.top + space.md }]}
+        onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
+      >
+        <NextStopHeader
+          date={date}
+          nextStop={nextStop}
+          stopCount={stops.length}
+          position={position}
+          onExit={() => navigation.goBack()}
+        />
+      </View>
+      <View
+        style={[styles.overlay, { paddingBottom: insets.bottom + space.md }]}
+        onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+      >
         {nextStop ? (
           <DrivingButtons date={date} sale={nextStop.sale} />
         ) : (
@@ -58,6 +72,6 @@ export const Driving = ({ navigation, route }: ScreenProps<'Driving'>): ReactEle
 };
 
 const useStyles = themedStyles(colors => ({
-  screen: { flex: 1, backgroundColor: colors.page },
-  footer: { padding: space.md },
+  screen: { flex: 1, justifyContent: 'space-between', backgroundColor: colors.page },
+  overlay: { paddingHorizontal: space.md },
 }));

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
-import { radius, space, themedStyles } from '../../libs/theme';
+import { FLOATING_SHADOW, radius, space, themedStyles } from '../../libs/theme';
 import { useAppDispatch } from '../../store/hooks';
 import { checkOff, navigateToStop } from '../../store/plan';
 import { useTimedFlag } from './useTimedFlag';
@@ -66,6 +66,7 @@ const useStyles = themedStyles(colors => ({
     gap: space.xs,
     padding: space.xs,
     borderRadius: radius.sheet,
+    boxShadow: FLOATING_SHADOW,
   },
   checkOff: { backgroundColor: colors.accent },
   navigate: { backgroundColor: colors.main },

@@ -8,7 +8,7 @@ import { MapCanvas } from '../../components/map/MapCanvas';
 import { MapControls } from '../../components/map/MapControls';
 import { RouteOverlay } from '../../components/map/RouteOverlay';
 import { useDevice } from '../../device/DeviceContext';
-import type { MapCamera } from '../../device/map';
+import type { MapCamera, MapPadding } from '../../device/map';
 import { regionAround } from '../../libs/utils/region.utils';
 import { useAppSelector } from '../../store/hooks';
 import type { RouteStop } from '../../store/plan';
@@ -20,6 +20,7 @@ const PAN_TIMEOUT_MS = 10_000;
 interface Props {
   stops: readonly RouteStop[];
   position: Point | null;
+  padding: Pick<MapPadding, 'top' | 'bottom'>;
 }
 
 const NoPositionBanner = (): ReactElement => {
@@ -39,7 +40,7 @@ const NoPositionBanner = (): ReactElement => {
 };
 
 /** Follows `position`, or the next stop while it is null. A pan suspends following briefly. */
-export const DrivingMap = ({ stops, position }: Props): ReactElement => {
+export const DrivingMap = ({ stops, position, padding }: Props): ReactElement => {
   const { t } = useTranslation();
   const cameraRef = useRef<MapCamera>(null);
   const [isReady, setReady] = useState(false);
@@ -51,15 +52,17 @@ export const DrivingMap = ({ stops, position }: Props): ReactElement => {
     if (isReady && !isPanned && center) {
       cameraRef.current?.centerOn(center);
     }
-  }, [isReady, isPanned, center]);
+  }, [isReady, isPanned, center, padding.top, padding.bottom]);
 
   return (
-    <View style={styles.map}>
+    <View style={StyleSheet.absoluteFill}>
       {initialRegion && (
         <MapCanvas
           ref={cameraRef}
           label={t('route.driving.mapLabel')}
           initialRegion={initialRegion}
+          padding={padding}
+          underStatusBar
           remarks={!position && <NoPositionBanner />}
           onReady={() => setReady(true)}
           onPan={() => setPanned(true)}
@@ -68,7 +71,7 @@ export const DrivingMap = ({ stops, position }: Props): ReactElement => {
         </MapCanvas>
       )}
       {isPanned && (
-        <MapControls>
+        <MapControls top={padding.top}>
           <IconButton
             icon="crosshairs-gps"
             look="floating"
@@ -81,4 +84,4 @@ export const DrivingMap = ({ stops, position }: Props): ReactElement => {
   );
 };
 
-const styles = StyleSheet.create({ map: { flex: 1 }, banner: { alignSelf: 'stretch' } });
+const styles = StyleSheet.create({ banner: { alignSelf: 'stretch' } });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
-import { space, themedStyles } from '../../libs/theme';
+import { FLOATING_SHADOW, radius, space, themedStyles } from '../../libs/theme';
 import { formatHours, formatMiles } from '../../libs/utils/format.utils';
 import type { RouteStop } from '../../store/plan';
 
@@ -84,6 +84,9 @@ const useStyles = themedStyles(colors => ({
     paddingVertical: space.md,
     paddingLeft: space.lg,
     paddingRight: space.md,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.page,
+    boxShadow: FLOATING_SHADOW,
   },
   summary: { flex: 1, justifyContent: 'center', gap: 2 },
   exit: { width: 52, height: 52, backgroundColor: colors.card },

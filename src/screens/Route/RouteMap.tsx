@@ -8,10 +8,15 @@ import { MapControls } from '../../components/map/MapControls';
 import { RouteOverlay } from '../../components/map/RouteOverlay';
 import { TrafficButton } from '../../components/map/TrafficButton';
 import type { MapCamera } from '../../device/map';
+import { TOUCH_SIZE } from '../../libs/theme';
 import { regionShowing } from '../../libs/utils/region.utils';
 import { useAppSelector } from '../../store/hooks';
 import { selectOrigin } from '../../store/location/location.slice';
 import { selectRouteStops } from '../../store/plan';
+
+const CONTROLS_PADDING = { right: TOUCH_SIZE };
+/** The collapsed map is short, so markers at its top and bottom need an extra margin. */
+const LAT_SPAN_SCALE = 1.2;
 
 interface Props {
   date: string;
@@ -29,7 +34,8 @@ export const RouteMap = ({ date, expanded, onExpandedChange }: Props): ReactElem
   const [isReady, setReady] = useState(false);
   const [height, setHeight] = useState(0);
 
-  const region = regionShowing(stops.map(stop => stop.sale));
+  const bounds = regionShowing(stops.map(stop => stop.sale));
+  const region = { ...bounds, latSpan: bounds.latSpan * LAT_SPAN_SCALE };
   const [initialRegion] = useState(region);
   const fitCamera = useEffectEvent(() => cameraRef.current?.show(region));
 
@@ -54,6 +60,7 @@ export const RouteMap = ({ date, expanded, onExpandedChange }: Props): ReactElem
         ref={cameraRef}
         label={t('route.mapLabel')}
         initialRegion={initialRegion}
+        padding={CONTROLS_PADDING}
         onReady={() => setReady(true)}
       >
         <RouteOverlay start={origin} stops={stops} onStopPress={openSale} />
@@ -73,5 +80,5 @@ export const RouteMap = ({ date, expanded, onExpandedChange }: Props): ReactElem
 
 const styles = StyleSheet.create({
   expanded: { flex: 1 },
-  collapsed: { height: '34%', minHeight: 148 },
+  collapsed: { height: '30%', minHeight: 128 },
 });

@@ -17,6 +17,9 @@ import { StopOptionsSheet } from './StopOptionsSheet';
 import { DRAG_DELAY_MS, StopRow } from './StopRow';
 import { useRouteEstimate } from './useRouteEstimate';
 
+// The native pan cancels the row's press when it activates, so the JS long press must fire first.
+const PAN_DELAY_MS = DRAG_DELAY_MS + 100;
+
 export const StopList = ({ date }: { date: string }): ReactElement => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -25,8 +28,7 @@ export const StopList = ({ date }: { date: string }): ReactElement => {
   const estimate = useRouteEstimate(date);
   const [optionsSaleId, setOptionsSaleId] = useState<string | null>(null);
   const optionsStop = stops.find(stop => stop.sale.id === optionsSaleId);
-  // The pan activates just after the row's long press. An earlier activation cancels that press.
-  const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(DRAG_DELAY_MS + 20), []);
+  const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS), []);
 
   const header = (
     <View style={styles.header}>

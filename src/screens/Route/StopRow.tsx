@@ -50,7 +50,7 @@ const StopRowView = ({ date, stop, estimate, isNext, onOptionsPress }: Props): R
         </View>
       </Tappable>
       <IconButton
-        icon={visited ? 'check-circle' : 'check-circle-outline'}
+        icon={visited ? 'check-circle' : 'checkbox-blank-circle-outline'}
         tone={visited ? 'accentText' : 'muted'}
         label={t(visited ? 'route.stop.undoCheckOff' : 'route.stop.checkOff', { title })}
         onPress={() =>
