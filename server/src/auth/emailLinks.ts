@@ -49,70 +49,68 @@ export const sendSignInLink = async (
   }
 };
 
-/** Uses up a link, and gives the address that it proves. */
-export const spendLink = async ({ db, clock }: Services, token: string): Promise<string> => {
+/** Deletes the link with `token`. Returns the address that it proves, or the error to report. */
+export const consumeLink = async (
+  { db, clock }: Services,
+  token: string,
+): Promise<string | ApiError> => {
   const link = await db
     .deleteFrom('signInLinks')
     .where('tokenHash', '=', hashToken(token))
     .where('expiresAt', '>', new Date(clock.now()))
     .returning('email')
     .executeTakeFirst();
-  if (!link) {
-    const message = 'This link has expired or was already used. Ask for a new one.';
-    throw new ApiError(400, 'invalid_link', message, 'token');
-  }
-  return link.email;
+  const message = 'This link has expired or was already used. Ask for a new one.';
+  return link?.email ?? new ApiError(400, 'invalid_link', message, 'token');
 };
 
-/** Uses up a code, and gives the address that it proves. */
-export const spendCode = async (
-  services: Services,
+const createCodeError = (message: string): ApiError =>
+  new ApiError(400, 'invalid_code', message, 'code');
+
+/**
+ * Deletes the link with `code` and returns `email`. An error is returned instead of thrown, so that
+ * `transaction` commits the failed attempt.
+ */
+export const consumeCode = async (
+  transaction: Services,
   email: string,
   code: string,
-): Promise<string> => {
-  const now = services.clock.now();
-  const codeHash = keyedHash(services.settings, email, code);
-
-  // The problem is returned rather than thrown, so that the wrong try is committed.
-  const problem = await inTransaction(services, async ({ db }) => {
-    await lockUntilCommit(db, `sign-in ${email}`);
-    const recent = await db
-      .selectFrom('signInLinks')
-      .selectAll()
-      .where('email', '=', email)
-      .where('expiresAt', '>', new Date(now - DAY_MS))
-      .forUpdate()
-      .execute();
-    if (recent.reduce((tries, link) => tries + link.wrongCodes, 0) >= MAX_TRIES_PER_DAY) {
-      return 'Too many wrong codes today. Open the link in the e-mail instead.';
-    }
-    const live = recent.filter(
-      link => link.expiresAt.getTime() > now && link.wrongCodes < MAX_TRIES_PER_CODE,
-    );
-    if (live.length === 0) {
-      return 'This code no longer works. Ask for a new one.';
-    }
-    const match = live.find(link => link.codeHash === codeHash);
-    if (match) {
-      await db.deleteFrom('signInLinks').where('tokenHash', '=', match.tokenHash).execute();
-      return null;
-    }
-    await db
-      .updateTable('signInLinks')
-      .set(eb => ({ wrongCodes: eb('wrongCodes', '+', 1) }))
-      .where(
-        'tokenHash',
-        'in',
-        live.map(link => link.tokenHash),
-      )
-      .execute();
-    return "That code isn't right. Check the e-mail and try again.";
-  });
-
-  if (problem) {
-    throw new ApiError(400, 'invalid_code', problem, 'code');
+): Promise<string | ApiError> => {
+  const { db, clock, settings } = transaction;
+  const now = clock.now();
+  await lockUntilCommit(db, `sign-in ${email}`);
+  const recentLinks = await db
+    .selectFrom('signInLinks')
+    .selectAll()
+    .where('email', '=', email)
+    .where('expiresAt', '>', new Date(now - DAY_MS))
+    .forUpdate()
+    .execute();
+  if (recentLinks.reduce((sum, link) => sum + link.wrongCodes, 0) >= MAX_TRIES_PER_DAY) {
+    return createCodeError('Too many wrong codes today. Open the link in the e-mail instead.');
   }
-  return email;
+  const validLinks = recentLinks.filter(
+    link => link.expiresAt.getTime() > now && link.wrongCodes < MAX_TRIES_PER_CODE,
+  );
+  if (validLinks.length === 0) {
+    return createCodeError('This code no longer works. Ask for a new one.');
+  }
+  const codeHash = keyedHash(settings, email, code);
+  const match = validLinks.find(link => link.codeHash === codeHash);
+  if (match) {
+    await db.deleteFrom('signInLinks').where('tokenHash', '=', match.tokenHash).execute();
+    return email;
+  }
+  await db
+    .updateTable('signInLinks')
+    .set(eb => ({ wrongCodes: eb('wrongCodes', '+', 1) }))
+    .where(
+      'tokenHash',
+      'in',
+      validLinks.map(link => link.tokenHash),
+    )
+    .execute();
+  return createCodeError("That code isn't right. Check the e-mail and try again.");
 };
 
 /** An expired link is kept for a day, because its wrong tries still count. */
