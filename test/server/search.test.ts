@@ -169,6 +169,11 @@ test('results match plain geometry anywhere, across the antimeridian and at a po
   }
 });
 
+test("a sale whose coordinates are almost zero doesn't break a search at zero", async () => {
+  await store([{ title: 'Null Island', lat: 1e-200, lng: Number.MIN_VALUE }]);
+  assert.deepEqual(await titles(guest, { lat: 0, lng: 0 }), ['Null Island']);
+});
+
 test('a capped result holds the nearest and says so, counting only what the viewer sees', async () => {
   await store(Array.from({ length: MAX_SEARCH_RESULTS }, (_, index) => milesNorth(index / 1000)));
   await store([{ title: 'farthest', visibility: 'private', ...milesNorth(10) }]);

@@ -20,11 +20,12 @@ export const inBoxAround = (
 
 /** `metersBetween` in SQL, for a query that has to filter and order before its limit. */
 export const metersFrom = (columns: PointColumns, center: Point): RawBuilder<number> => {
-  const [lat, lng] = [sql.ref(columns.lat), sql.ref(columns.lng)];
-  return sql`(${2 * EARTH_RADIUS_METERS} * asin(least(1, sqrt(
-    sin(radians(${lat} - ${center.lat}) / 2) ^ 2 +
-    cos(radians(${center.lat})) * cos(radians(${lat})) * sin(radians(${lng} - ${
-    center.lng
-  }) / 2) ^ 2
-  ))))`;
+  // PostgreSQL raises an error on float underflow. Adding 360 degrees leaves each angle as it is,
+  // and rounds a coordinate such as 1e-200 to zero. `abs` covers rounding below zero at a pole.
+  const [lat, lng] = [columns.lat, columns.lng].map(column => sql`(${sql.ref(column)} + 360)`);
+  const [centerLat, centerLng] = [center.lat + 360, center.lng + 360];
+  return sql`(${2 * EARTH_RADIUS_METERS} * asin(least(1, sqrt(abs(
+    sin(radians(${lat} - ${centerLat}) / 2) ^ 2 +
+    cos(radians(${centerLat})) * cos(radians(${lat})) * sin(radians(${lng} - ${centerLng}) / 2) ^ 2
+  )))))`;
 };
