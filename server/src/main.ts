@@ -7,7 +7,10 @@ try {
   const server = await createServer(parseSettings(process.env), systemClock);
   await server.listen();
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, server.close);
+    process.once(signal, () => {
+      server.app.log.info({ signal }, 'shutting down');
+      return server.close();
+    });
   }
 } catch (error) {
   console.error(

@@ -27,6 +27,8 @@ export const createServer = async (settings: Settings, clock: Clock): Promise<Se
   const services: Services = { settings, clock, db, mailer, jobs, log: app.log };
 
   const close = async (): Promise<void> => {
+    // Otherwise a connection with a request in flight delays the exit by its whole idle timeout.
+    app.server.keepAliveTimeout = 1;
     await Promise.all([app.close(), jobs.stop()]);
     await db.destroy();
   };

@@ -25,6 +25,8 @@ export const createApp = (settings: Settings, clock: Clock): FastifyInstance =>
     logger: loggerOptions(settings),
     trustProxy: settings.TRUSTED_PROXIES,
     requestTimeout: 5 * MINUTE_MS,
+    // Fastify's own 503 lacks the API's error format, and the database stays open until the end.
+    return503OnClosing: false,
     frameworkErrors: (error, request, reply) =>
       sendRefusal(error, request, reply.header(SERVER_TIME_HEADER, clock.now())),
   });
