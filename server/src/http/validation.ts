@@ -10,23 +10,26 @@ const nameTheField: z.core.$ZodErrorMap = issue => {
   return issue.input === undefined ? `${field} is missing.` : `${field}: ${localeError(issue)}.`;
 };
 
-/** Of a union's branches, the caller meant the one whose fields are all there. */
-const mostExact = (issue: z.core.$ZodIssue): z.core.$ZodIssue => {
-  const meant =
+/** For a union, the first issue of any branch with a field that the request contains. */
+const findMostSpecificIssue = (issue: z.core.$ZodIssue): z.core.$ZodIssue => {
+  const fieldIssue =
     issue.code === 'invalid_union' &&
-    issue.errors.find(branch => branch.every(({ code }) => code !== 'invalid_type'));
-  return meant ? { ...meant[0], path: [...issue.path, ...meant[0].path] } : issue;
+    issue.errors.flat().find(({ path, input }) => path.length > 0 && input !== undefined);
+  return fieldIssue ? { ...fieldIssue, path: [...issue.path, ...fieldIssue.path] } : issue;
 };
 
 /** Bad input is a 400 whose `field` is a dotted path, such as `days.0.end`. */
 export const validatorCompiler: FastifySchemaCompiler<z.ZodType> =
   ({ schema }) =>
   input => {
-    const { data, error } = schema.safeParse(input ?? undefined, { error: nameTheField });
+    const { data, error } = schema.safeParse(input ?? undefined, {
+      error: nameTheField,
+      reportInput: true,
+    });
     if (!error) {
       return { value: data };
     }
-    const { path, message } = mostExact(error.issues[0]);
+    const { path, message } = findMostSpecificIssue(error.issues[0]);
     return { error: invalid(path.join('.') || 'body', message) };
   };
 
