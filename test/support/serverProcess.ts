@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcessWithoutNullStreams } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { addDaysTo, dateIn } from '@saturhaul/domain';
@@ -8,19 +8,24 @@ import { apiClient } from './client';
 /** A date that free searches in Chicago reach by the machine's clock, also if midnight passes. */
 export const realTomorrow = () => addDaysTo(dateIn('America/Chicago', Date.now()), 1);
 
-/** What `npm run server` runs, as a process of its own on loopback. `log` gathers all it prints. */
-export const startServerProcess = async (env: Record<string, string>) => {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
-    cwd: new URL('../..', import.meta.url),
-    env: {
-      ...process.env,
-      HOST: '127.0.0.1',
-      PORT: '0',
-      PUBLIC_URL: 'https://saturhaul.test',
-      ...env,
-      LOG_LEVEL: 'info',
-    },
-  });
+const buildSpawnOptions = (env: Record<string, string>) => ({
+  cwd: new URL('../..', import.meta.url),
+  env: {
+    ...process.env,
+    HOST: '127.0.0.1',
+    PORT: '0',
+    PUBLIC_URL: 'https://saturhaul.test',
+    ...env,
+    // The default level logs the port.
+    LOG_LEVEL: undefined,
+  },
+});
+
+/** Resolves once `child` listens. `log` collects the lines of its stdout and stderr. */
+const waitUntilListening = async (
+  child: ChildProcessWithoutNullStreams,
+  sendSignal: (signal: NodeJS.Signals) => void,
+) => {
   const exited = once(child, 'close');
   const log: string[] = [];
 
@@ -43,10 +48,23 @@ export const startServerProcess = async (env: Record<string, string>) => {
     guest: apiClient(url),
     /** Resolves to the exit code. */
     async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
-      child.kill(signal);
+      sendSignal(signal);
       return (await exited)[0];
     },
   };
+};
+
+/** Runs the server's entry point as a direct child process on loopback. */
+export const startServerProcess = (env: Record<string, string>) => {
+  const args = ['--import', 'tsx', 'server/src/main.ts'];
+  const child = spawn(process.execPath, args, buildSpawnOptions(env));
+  return waitUntilListening(child, signal => child.kill(signal));
+};
+
+/** Runs `npm run server` in its own process group, because npm's shell forwards no signal. */
+export const startNpmServer = (env: Record<string, string>) => {
+  const child = spawn('npm', ['run', 'server'], { ...buildSpawnOptions(env), detached: true });
+  return waitUntilListening(child, signal => process.kill(-child.pid!, signal));
 };
 
 /** Signs in as a person would, and gives the mail's token and the session. */
