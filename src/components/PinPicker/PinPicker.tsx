@@ -6,7 +6,7 @@ import { useDevice } from '../../device/DeviceContext';
 import type { MapCamera, MapRegion } from '../../device/map';
 import { useRoundedCenter } from '../../libs/hooks/useRoundedCenter';
 import { radius, space, swatchOf } from '../../libs/theme';
-import { canAutoPin } from '../../libs/utils/pin.utils';
+import { canAutoPin, getPinSuggestion } from '../../libs/utils/pin.utils';
 import { regionAround } from '../../libs/utils/region.utils';
 import { useAppDispatch } from '../../store/hooks';
 import { showNotice } from '../../store/notice.thunks';
@@ -22,6 +22,8 @@ import { useAddressLookup } from './useAddressLookup';
 interface Props {
   address: string;
   pin: Point | null;
+  /** A pin that was placed for an earlier value of `address`. */
+  previousPin?: Point | null;
   kind: SaleKind;
   /** True if the pin marks the center of an area, which needs no house-level precision. */
   isArea?: boolean;
@@ -44,6 +46,7 @@ const UNITED_STATES: MapRegion = { lat: 39, lng: -97, latSpan: 26, lngSpan: 58 }
 export const PinPicker = ({
   address,
   pin,
+  previousPin = null,
   kind,
   isArea = false,
   hasError,
@@ -65,6 +68,7 @@ export const PinPicker = ({
   const [geocodedPlace, setGeocodedPlace] = useState<Place>();
   // No lookup runs while there is a pin, so a late response can't move a manually placed one.
   const lookup = useAddressLookup(pin ? '' : address);
+  const suggestion = getPinSuggestion(previousPin, lookup.place);
 
   const showRegion = (region: MapRegion): void => {
     regionRef.current = region;
@@ -98,10 +102,14 @@ export const PinPicker = ({
   };
 
   const handlePlaceFound = useEffectEvent((place: Place) => {
-    showRegion(regionAround(place, Math.max(pinViewRadius, VIEW_RADIUS_METERS[place.precision])));
+    const placeViewRadius = Math.max(pinViewRadius, VIEW_RADIUS_METERS[place.precision]);
+    const placeRegion = regionAround(place, placeViewRadius);
     if (canAutoPin(place, isArea)) {
+      showRegion(placeRegion);
       setGeocodedPlace(place);
       onChange({ lat: place.lat, lng: place.lng });
+    } else {
+      showRegion(suggestion ? regionAround(suggestion.point, pinViewRadius) : placeRegion);
     }
   });
   useEffect(() => {
@@ -110,14 +118,14 @@ export const PinPicker = ({
     }
   }, [lookup.place]);
 
-  const suggestedPin = lookup.place?.precision === 'earlierSale' ? lookup.place : null;
-  const markerPoint = pin ?? suggestedPin;
+  const markerPoint = pin ?? suggestion?.point;
   return (
     <View style={styles.container}>
       <PinStatusBanner
         hasPin={pin !== null}
         placeLabel={geocodedPlace?.label}
         lookup={lookup}
+        suggestion={suggestion}
         hasError={hasError}
         onConfirmSuggestion={placePin}
       />

@@ -1,6 +1,7 @@
 import type { Point } from '@saturhaul/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { PinSuggestion } from '../../libs/utils/pin.utils';
 import { Banner, type BannerProps } from '../Banner';
 import type { AddressLookup } from './useAddressLookup';
 
@@ -9,6 +10,7 @@ interface Props {
   /** The geocoder's label, while the pin is at the geocoded point. */
   placeLabel: string | undefined;
   lookup: AddressLookup;
+  suggestion: PinSuggestion | null;
   hasError: boolean;
   onConfirmSuggestion(point: Point): void;
 }
@@ -18,6 +20,7 @@ export const PinStatusBanner = ({
   hasPin,
   placeLabel,
   lookup: { status, place },
+  suggestion,
   hasError,
   onConfirmSuggestion,
 }: Props): ReactElement => {
@@ -33,18 +36,18 @@ export const PinStatusBanner = ({
   }
 
   const getContent = (): Pick<BannerProps, 'title' | 'text' | 'action'> => {
-    if (status !== 'found') {
-      return { title: t(`selling.pin.${status}.title`), text: t(`selling.pin.${status}.text`) };
-    }
-    if (place.precision === 'earlierSale') {
+    if (suggestion && status !== 'idle' && status !== 'loading') {
       return {
         title: t('selling.pin.suggested.title'),
-        text: t('selling.pin.suggested.text'),
+        text: t(`selling.pin.suggested.${suggestion.source}`),
         action: {
           label: t('selling.pin.suggested.confirm'),
-          onPress: () => onConfirmSuggestion(place),
+          onPress: () => onConfirmSuggestion(suggestion.point),
         },
       };
+    }
+    if (status !== 'found') {
+      return { title: t(`selling.pin.${status}.title`), text: t(`selling.pin.${status}.text`) };
     }
     return {
       title: t('selling.pin.notFound.title'),

@@ -19,8 +19,6 @@ interface Props {
   onRemove?(): void;
 }
 
-const DAY_FIELDS = ['date', 'start', 'end'] as const;
-
 export const DayRow = ({ day, index, hasError, onChange, onRemove }: Props): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -33,26 +31,30 @@ export const DayRow = ({ day, index, hasError, onChange, onRemove }: Props): Rea
     setEditedField(field);
   };
 
+  const renderField = (field: keyof SaleDay, value: string): ReactElement => {
+    const name = t(`selling.days.${field}`);
+    return (
+      <Tappable
+        label={t('selling.days.field', { number: index + 1, name, value })}
+        onPress={() => openPicker(field)}
+        style={[styles.field, hasError && field === 'end' && styles.invalid]}
+      >
+        <AppText variant="caption" tone="muted">
+          {name}
+        </AppText>
+        <AppText>{value}</AppText>
+      </Tappable>
+    );
+  };
+
   return (
     <View style={styles.row}>
       <View style={styles.fields}>
-        {DAY_FIELDS.map(field => {
-          const name = t(`selling.days.${field}`);
-          const value = field === 'date' ? formatDate(day.date) : formatClockTime(day[field]);
-          return (
-            <Tappable
-              key={field}
-              label={t('selling.days.field', { number: index + 1, name, value })}
-              onPress={() => openPicker(field)}
-              style={[styles.field, hasError && field === 'end' && styles.invalid]}
-            >
-              <AppText variant="caption" tone="muted">
-                {name}
-              </AppText>
-              <AppText>{value}</AppText>
-            </Tappable>
-          );
-        })}
+        <View style={styles.date}>{renderField('date', formatDate(day.date))}</View>
+        <View style={styles.hours}>
+          {renderField('start', formatClockTime(day.start))}
+          {renderField('end', formatClockTime(day.end))}
+        </View>
       </View>
       {onRemove && (
         <IconButton
@@ -81,11 +83,14 @@ export const DayRow = ({ day, index, hasError, onChange, onRemove }: Props): Rea
 };
 
 const useStyles = themedStyles(colors => ({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', marginBottom: space.xs },
   fields: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  // Fixed bases align the columns of all rows. On a narrow screen, the hours wrap as a pair.
+  date: { flexGrow: 1, flexBasis: 104, flexDirection: 'row' },
+  hours: { flexGrow: 2, flexBasis: 176, flexDirection: 'row', gap: 6 },
   field: {
-    flexGrow: 1,
-    paddingHorizontal: 10,
+    flex: 1,
+    paddingLeft: space.md,
     paddingVertical: 6,
     borderWidth: 1,
     borderColor: colors.outline,

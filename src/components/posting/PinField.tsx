@@ -14,9 +14,11 @@ export const PinField = ({ isArea }: { isArea: boolean }): ReactElement => {
       <PinPicker
         address={address}
         pin={getValidPin({ pin, address })}
+        previousPin={pin}
         kind={kind}
         isArea={isArea}
-        hasError={error !== undefined}
+        // An empty address shows its own error.
+        hasError={error !== undefined && address.trim() !== ''}
         onChange={point => onChange({ ...point, address })}
       />
     </View>

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Figures } from '../../components/Figures';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
+import { EmptyState } from '../../components/states/EmptyState';
 import { formatDate } from '../../libs/utils/format.utils';
 import { ViewsChart } from './ViewsChart';
 
@@ -13,6 +14,15 @@ const METRICS = ['views', 'stars', 'directions'] as const;
 export const StatsReport = ({ stats }: { stats: readonly ListingStat[] }): ReactElement => {
   const { t } = useTranslation();
   const activeDays = stats.filter(day => METRICS.some(metric => day[metric] > 0)).reverse();
+  if (activeDays.length === 0) {
+    return (
+      <EmptyState
+        icon="chart-bar"
+        title={t('selling.analytics.empty')}
+        hint={t('selling.analytics.emptyHint')}
+      />
+    );
+  }
   return (
     <>
       <Figures
@@ -23,11 +33,9 @@ export const StatsReport = ({ stats }: { stats: readonly ListingStat[] }): React
           caption: t(`selling.analytics.captions.${metric}`),
         }))}
       />
-      {stats.length > 0 && (
-        <Section title={t('selling.analytics.perDay')}>
-          <ViewsChart stats={stats} />
-        </Section>
-      )}
+      <Section title={t('selling.analytics.perDay')}>
+        <ViewsChart stats={stats} />
+      </Section>
       <Section title={t('selling.analytics.byDay')}>
         {activeDays.map(day => (
           <Row
@@ -38,7 +46,6 @@ export const StatsReport = ({ stats }: { stats: readonly ListingStat[] }): React
             ).join(' · ')}
           />
         ))}
-        {activeDays.length === 0 && <AppText tone="muted">{t('selling.analytics.none')}</AppText>}
       </Section>
       <AppText variant="caption" tone="muted">
         {t('selling.analytics.method')}

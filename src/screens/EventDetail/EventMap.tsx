@@ -1,14 +1,15 @@
-import type { EventPage } from '@saturhaul/domain';
+import { type EventPage, kindColor } from '@saturhaul/domain';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LayerButton } from '../../components/map/LayerButton';
 import { MapCanvas } from '../../components/map/MapCanvas';
 import { MapControls } from '../../components/map/MapControls';
+import { MARKER_SIZE, MarkerDisc } from '../../components/map/MarkerDisc';
 import { SaleMarker } from '../../components/map/SaleMarker';
 import { useDevice } from '../../device/DeviceContext';
 import type { MapCamera } from '../../device/map';
-import { mapColors } from '../../libs/theme';
+import { mapColors, swatchOf } from '../../libs/theme';
 import { regionAround, regionShowing } from '../../libs/utils/region.utils';
 import { getVisibleClusters, indexSales } from '../Finder/map/cluster.utils';
 import { ClusterMarker } from '../Finder/map/ClusterMarker';
@@ -24,7 +25,7 @@ const NO_EXCLUDED_IDS = new Set<string>();
 /** Reads `event.areaPolygon` only on mount, so a changed polygon needs a new `key`. */
 export const EventMap = ({ event, onOpenSale }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { Area } = useDevice().map;
+  const { Area, Marker } = useDevice().map;
   const { width } = useWindowDimensions();
   const cameraRef = useRef<MapCamera>(null);
   const [outline] = useState(() => event.areaPolygon.map(([lat, lng]) => ({ lat, lng })));
@@ -42,8 +43,12 @@ export const EventMap = ({ event, onOpenSale }: Props): ReactElement => {
         initialRegion={initialRegion}
         onRegionSettled={setRegion}
       >
-        {outline.length > 0 && (
+        {outline.length > 0 ? (
           <Area points={outline} stroke={mapColors.areaStroke} fill={mapColors.areaFill} />
+        ) : (
+          <Marker point={event} size={MARKER_SIZE} label={event.name}>
+            <MarkerDisc swatch={swatchOf(kindColor('community'))} diameter={40} icon="home-group" />
+          </Marker>
         )}
         {getVisibleClusters(index, region, width, NO_EXCLUDED_IDS).map(({ key, sales, ...point }) =>
           sales.length === 1 ? (

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
-import { KIND_ICONS } from '../../components/kindIcons';
 import { FieldGroup } from '../../components/posting/FieldGroup';
 import { usePostingField } from '../../components/posting/usePostingField';
 
@@ -16,7 +15,6 @@ export const KindField = (): ReactElement => {
         {SALE_KINDS.map(kind => (
           <Chip
             key={kind}
-            icon={KIND_ICONS[kind]}
             label={t(`selling.form.kinds.${kind}`)}
             spokenLabel={t(`common.kinds.${kind}`)}
             selected={kind === value}
