@@ -130,6 +130,13 @@ test('remove deletes a sale and its photos', async () => {
   assert.equal((await backend.guest.get(photoUrl)).status, 404);
 });
 
+test('clear fails for a sale that is already removed', async () => {
+  const sale = await createSale();
+  await runAdmin('remove', sale.id);
+
+  await assert.rejects(runAdmin('clear', sale.id), /already removed/);
+});
+
 test('clear keeps a reported warning and deletes its reports', async () => {
   const warning = await createReportedWarning();
   assert.match(await getListEntry(warning.id), /^Reported warning/);
@@ -188,6 +195,7 @@ test('load-addresses makes a house geocodable and prints its progress', async co
 test('an error names the invalid command or argument', async () => {
   await assert.rejects(runAdmin('lst'), /Unknown command "lst". Use one of list/);
   await assert.rejects(runAdmin('remove'), /Check the id. It is missing/);
+  await assert.rejects(addSponsorCard({ sponsor: ' ' }), /Check the sponsor.*blank/);
   await assert.rejects(addSponsorCard({ url: 'tel:5551234' }), /Check the url.*https/);
 });
 

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { idSchema, textSchema } from '../shapes/fields';
 
-const lineSchema = (maxLength: number): z.ZodString => textSchema(maxLength).trim().min(1);
+const createLineSchema = (maxLength: number): z.ZodString =>
+  textSchema(maxLength).trim().min(1, 'It must not be blank.');
 
 export const newSponsorCardSchema = z.object({
-  sponsor: lineSchema(40),
-  headline: lineSchema(60),
-  text: lineSchema(140),
+  sponsor: createLineSchema(40),
+  headline: createLineSchema(60),
+  text: createLineSchema(140),
   url: z.url({ protocol: /^https$/, error: 'Use an address that starts with https://.' }).max(500),
 });
 

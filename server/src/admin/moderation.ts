@@ -7,10 +7,24 @@ import { defineCommand } from './command';
 import { reviewQueue } from './reviewQueue';
 
 const getPostKind = async ({ db }: Services, id: string): Promise<Post['kind']> => {
-  for (const kind of ['sale', 'warning'] as const) {
-    if (await db.selectFrom(`${kind}s`).select('id').where('id', '=', id).executeTakeFirst()) {
-      return kind;
-    }
+  const sale = await db
+    .selectFrom('sales')
+    .select('removedAt')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (sale?.removedAt) {
+    throw new Error(`Sale ${id} is already removed.`);
+  }
+  if (sale) {
+    return 'sale';
+  }
+  const warning = await db
+    .selectFrom('warnings')
+    .select('id')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (warning) {
+    return 'warning';
   }
   throw new Error(`No sale or warning has the id ${id}.`);
 };
