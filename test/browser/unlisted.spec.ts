@@ -1,4 +1,5 @@
 import { metersBetween, MINUTE_MS, snapToGrid } from '@saturhaul/domain';
+import { STORAGE_KEYS } from '../../dev/phone/conditions';
 import { shifted } from '../support/points';
 import { CHICAGO, expect, type Phone, SYSTEM_SETTINGS_URL, test } from './support';
 
@@ -21,6 +22,12 @@ const pingsFrom = ({ page }: Phone) => {
   );
   return pings;
 };
+
+const readPersistedPings = ({ page }: Phone) =>
+  page.evaluate(
+    key => JSON.parse(JSON.parse(localStorage[key]).unsentPings),
+    `${STORAGE_KEYS.storage}persist:unlisted`,
+  );
 
 const stayAndLeave = async (clock, phones: Phone[]) => {
   await Promise.all(phones.map(phone => phone.moveTo(DRIVEWAY)));
@@ -92,8 +99,9 @@ test('only Always notices a stop in the background, and it is sent on reconnect'
     await stayAndLeave(clock, [phone]);
     await phone.set({ inForeground: true });
   }
-  await phone.settle();
+  await expect.poll(() => readPersistedPings(phone)).toHaveLength(1);
   await phone.restart();
+  await expect(phone.page.getByText('Offline – showing saved sales')).toBeVisible();
   expect(pings).toEqual([]);
 
   await phone.set({ online: true });

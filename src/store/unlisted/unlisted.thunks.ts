@@ -54,11 +54,16 @@ export const chooseUnlistedMode =
 
 export const watchFix =
   (fix: Fix): AppThunk =>
-  (dispatch, getState) => {
+  (dispatch, getState, { flush }) => {
     const state = getState();
     const next = watchForDwells(state.unlisted, onServerClock(state, fix), selectLocalZone(state));
     if (next.whereabouts !== state.unlisted.whereabouts) {
       dispatch(fixWatched(next));
+    }
+    // `places` changes whenever a stop ends. redux-persist writes from a timer, and Android pauses
+    // timers in the background, so the new place and ping are written explicitly.
+    if (next.places !== state.unlisted.places) {
+      void flush();
     }
   };
 
