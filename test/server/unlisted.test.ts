@@ -7,6 +7,7 @@ import { assertRefused } from '../support/assertions';
 import { apiClient } from '../support/client';
 import { dwellAt, gatherAt } from '../support/dwell';
 import { shifted } from '../support/points';
+import { shareRoute } from '../support/saleDay';
 
 let backend, subscriber, devices;
 /** The middle of a grid cell that no other test comes near. */
@@ -177,4 +178,31 @@ describe('POST /dwell', () => {
       assertRefused(await devices[0].post('/dwell', dwellAt(spot, START, fields)), 400, { field });
     }
   });
+});
+
+test("no response to a free user contains a detected sale's exact coordinates", async () => {
+  moveOn();
+  await gatherAt(backend, shifted(spot, 100, 70));
+  const [{ id, lat, lng, geohash }] = await detected();
+  const freeUser = await backend.signIn();
+  const { shareToken } = await shareRoute(freeUser, [{ id }]);
+  // Four decimals locate a point to about 11 m.
+  const exactValues = [String(lat).slice(0, 7), String(lng).slice(0, 8), geohash];
+
+  for (const path of [
+    `/sales?lat=${spot.lat}&lng=${spot.lng}&radiusMi=1`,
+    `/sales/${id}`,
+    '/plan',
+    `/s/${id}`,
+    `/directions/${id}`,
+    `/s/${shareToken}`,
+    `/shared-routes/${shareToken}`,
+  ]) {
+    const { status, headers, body } = await freeUser.get(path);
+    const output = JSON.stringify([headers.get('location'), body]);
+    assert.ok(status < 400, `GET ${path} returned ${status}`);
+    for (const value of exactValues) {
+      assert.ok(!output.includes(value), `GET ${path} contains ${value}`);
+    }
+  }
 });
