@@ -7,16 +7,28 @@ import { MapCanvas } from '../../components/map/MapCanvas';
 import { MapControls } from '../../components/map/MapControls';
 import { RouteOverlay } from '../../components/map/RouteOverlay';
 import { TrafficButton } from '../../components/map/TrafficButton';
-import type { MapCamera } from '../../device/map';
+import type { MapCamera, MapRegion } from '../../device/map';
 import { TOUCH_SIZE } from '../../libs/theme';
 import { regionShowing } from '../../libs/utils/region.utils';
 import { useAppSelector } from '../../store/hooks';
 import { selectOrigin } from '../../store/location/location.slice';
 import { selectRouteStops } from '../../store/plan';
+import { selectIsPremium } from '../../store/session/session.slice';
 
+const MIN_HEIGHT = 128;
 const CONTROLS_PADDING = { right: TOUCH_SIZE };
-/** The collapsed map is short, so markers at its top and bottom need an extra margin. */
-const LAT_SPAN_SCALE = 1.2;
+const EDGE_INSET = 16;
+const TRAFFIC_LEGEND_INSET = 42;
+
+/** Extends `bounds` so that it fits between `topInset` and EDGE_INSET on a map of `height` points. */
+const addVerticalInsets = (bounds: MapRegion, height: number, topInset: number): MapRegion => {
+  const degreesPerPoint = bounds.latSpan / (height - topInset - EDGE_INSET);
+  return {
+    ...bounds,
+    lat: bounds.lat + ((topInset - EDGE_INSET) / 2) * degreesPerPoint,
+    latSpan: height * degreesPerPoint,
+  };
+};
 
 interface Props {
   date: string;
@@ -30,12 +42,14 @@ export const RouteMap = ({ date, expanded, onExpandedChange }: Props): ReactElem
   const isFocused = useIsFocused();
   const stops = useAppSelector(state => selectRouteStops(state, date));
   const origin = useAppSelector(selectOrigin);
+  // Reserved even with traffic off, because switching layers must not move the camera.
+  const topInset = useAppSelector(selectIsPremium) ? TRAFFIC_LEGEND_INSET : EDGE_INSET;
   const cameraRef = useRef<MapCamera>(null);
   const [isReady, setReady] = useState(false);
-  const [height, setHeight] = useState(0);
+  const [height, setHeight] = useState(MIN_HEIGHT);
 
   const bounds = regionShowing(stops.map(stop => stop.sale));
-  const region = { ...bounds, latSpan: bounds.latSpan * LAT_SPAN_SCALE };
+  const region = addVerticalInsets(bounds, height, topInset);
   const [initialRegion] = useState(region);
   const fitCamera = useEffectEvent(() => cameraRef.current?.show(region));
 
@@ -44,7 +58,7 @@ export const RouteMap = ({ date, expanded, onExpandedChange }: Props): ReactElem
     if (isReady && isFocused) {
       fitCamera();
     }
-  }, [isReady, isFocused, height, region.lat, region.lng, region.latSpan, region.lngSpan]);
+  }, [isReady, isFocused, height, bounds.lat, bounds.lng, bounds.latSpan, bounds.lngSpan]);
 
   const openSale = useCallback(
     (saleId: string) => navigation.navigate('SaleDetail', { saleId, date }),
@@ -54,7 +68,7 @@ export const RouteMap = ({ date, expanded, onExpandedChange }: Props): ReactElem
   return (
     <View
       style={expanded ? styles.expanded : styles.collapsed}
-      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      onLayout={event => setHeight(Math.max(event.nativeEvent.layout.height, MIN_HEIGHT))}
     >
       <MapCanvas
         ref={cameraRef}
@@ -80,5 +94,5 @@ export const RouteMap = ({ date, expanded, onExpandedChange }: Props): ReactElem
 
 const styles = StyleSheet.create({
   expanded: { flex: 1 },
-  collapsed: { height: '30%', minHeight: 128 },
+  collapsed: { height: '30%', minHeight: MIN_HEIGHT },
 });

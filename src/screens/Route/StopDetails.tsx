@@ -37,10 +37,11 @@ export const StopDetails = ({ date, sale, estimate }: Props): ReactElement => {
   const { t } = useTranslation();
   const note = useAppSelector(state => selectMark(state, sale.id).note);
   const day = dayOn(sale, date);
+  const distancePrefix = estimate?.meters ? `${formatMiles(estimate.meters)} · ` : '';
   return (
     <>
       <AppText variant="detail" tone="muted" numberOfLines={1}>
-        {estimate ? `${formatMiles(estimate.meters)} · ${sale.address}` : t('route.stop.visited')}
+        {estimate ? distancePrefix + sale.address : t('route.stop.visited')}
       </AppText>
       {estimate && (
         <View style={styles.times}>

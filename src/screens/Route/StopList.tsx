@@ -7,6 +7,7 @@ import ReorderableList from 'react-native-reorderable-list';
 import { AppText } from '../../components/AppText';
 import { space } from '../../libs/theme';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectOrigin } from '../../store/location/location.slice';
 import { moveStop, selectRouteStops, selectUnvisitedStops } from '../../store/plan';
 import { Dashboard } from './Dashboard';
 import { LeavingTimeChip } from './LeavingTimeChip';
@@ -19,12 +20,14 @@ import { useRouteEstimate } from './useRouteEstimate';
 
 // The native pan cancels the row's press when it activates, so the JS long press must fire first.
 const PAN_DELAY_MS = DRAG_DELAY_MS + 100;
+const DRAGGED_ROW_STYLE = { opacity: 1 };
 
 export const StopList = ({ date }: { date: string }): ReactElement => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const stops = useAppSelector(state => selectRouteStops(state, date));
   const unvisitedStops = useAppSelector(state => selectUnvisitedStops(state, date));
+  const hasOrigin = useAppSelector(selectOrigin) !== null;
   const estimate = useRouteEstimate(date);
   const [optionsSaleId, setOptionsSaleId] = useState<string | null>(null);
   const optionsStop = stops.find(stop => stop.sale.id === optionsSaleId);
@@ -48,6 +51,7 @@ export const StopList = ({ date }: { date: string }): ReactElement => {
       <AppText variant="caption" tone="muted" centered>
         {stops.length > 1 && `${t('route.dragHint')}\n`}
         {t('route.estimateNote', { minutes: MINUTES_AT_STOP })}
+        {!hasOrigin && ` ${t('route.noOriginNote')}`}
       </AppText>
     </View>
   );
@@ -68,6 +72,7 @@ export const StopList = ({ date }: { date: string }): ReactElement => {
         )}
         onReorder={({ from, to }) => dispatch(moveStop(date, stops[from].sale.id, to))}
         panGesture={panGesture}
+        cellAnimations={DRAGGED_ROW_STYLE}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
       />
