@@ -86,5 +86,8 @@ export const openApp = async ({ sales = [], account, beforeAnswer }: Options = {
 
 export const press = async (name: string | RegExp, role = 'button') => {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  // The handler's promise is not returned: it can stay pending until the user signs in.
+  await act(async () => {
+    fireEvent.press(control);
+  });
 };
