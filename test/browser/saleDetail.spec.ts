@@ -38,7 +38,7 @@ test('shows a sale, counts the view, and unlocks the rest of its photos', async 
     await expect(text(phone, position)).toBeVisible();
   }
   await tap(phone, locked('See 2 more photos'), 'Subscribe');
-  await expect(phone.page.getByRole('img', { name: 'Photo 5 of 6' })).toBeInViewport();
+  await expect(phone.page.getByLabel('Photo 5 of 6')).toBeInViewport();
 });
 
 test('keeps a color and a note, and hides with undo', async ({ backend, openPhone }) => {

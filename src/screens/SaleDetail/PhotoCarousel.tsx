@@ -57,13 +57,6 @@ export const PhotoCarousel = ({ sale }: { sale: Sale }): ReactElement => {
           item === LOCKED_PAGE ? (
             <View style={[styles.page, styles.locked]}>
               <Icon name="image-multiple-outline" size={40} tone="accentText" />
-              {index === page && (
-                <PillButton
-                  label={t('finding.detail.morePhotos', { count: lockedCount })}
-                  locked
-                  onPress={() => dispatch(requirePremium('photos'))}
-                />
-              )}
             </View>
           ) : (
             <Photo
@@ -74,6 +67,14 @@ export const PhotoCarousel = ({ sale }: { sale: Sale }): ReactElement => {
           )
         }
       />
+      {pages[page] === LOCKED_PAGE && (
+        <PillButton
+          label={t('finding.detail.morePhotos', { count: lockedCount })}
+          locked
+          onPress={() => dispatch(requirePremium('photos'))}
+          style={styles.unlockButton}
+        />
+      )}
       {count > 1 && (
         <Tappable
           label={t('finding.detail.nextPhoto')}
@@ -96,9 +97,10 @@ const useStyles = themedStyles(colors => ({
   locked: {
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.md,
+    paddingBottom: 72,
     backgroundColor: colors.accentTint,
   },
+  unlockButton: { position: 'absolute', top: '50%', alignSelf: 'center' },
   counter: {
     position: 'absolute',
     right: space.md,
