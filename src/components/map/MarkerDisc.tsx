@@ -11,22 +11,38 @@ interface Props {
   diameter: number;
   /** A ring of the color with the map showing through. */
   hollow?: boolean;
+  /** A rounded square, so that a cluster's count can't be mistaken for a stop number. */
+  squared?: boolean;
   icon?: IconName;
   text?: string;
   /** A dot at the top right. */
   dot?: string;
 }
 
-export const MarkerDisc = ({ swatch, diameter, hollow, icon, text, dot }: Props): ReactElement => {
+export const MarkerDisc = ({
+  swatch,
+  diameter,
+  hollow,
+  squared,
+  icon,
+  text,
+  dot,
+}: Props): ReactElement => {
   const ink = hollow ? mapColors.darkRing : swatch.ink;
   const center = hollow
     ? [styles.hollow, { borderColor: swatch.fill }, (icon || text !== undefined) && styles.backed]
     : { backgroundColor: swatch.fill };
   return (
     <View style={styles.square}>
-      <View style={[styles.darkRing, { width: diameter, height: diameter }]}>
-        <View style={styles.lightRing}>
-          <View style={[styles.center, center]}>
+      <View
+        style={[
+          styles.darkRing,
+          { width: diameter, height: diameter },
+          squared && styles.squaredOuter,
+        ]}
+      >
+        <View style={[styles.lightRing, squared && styles.squaredMiddle]}>
+          <View style={[styles.center, center, squared && styles.squaredInner]}>
             {icon && <Icon name={icon} size={Math.round(diameter / 2)} color={ink} />}
             {text !== undefined && (
               <Text allowFontScaling={false} style={[styles.text, { color: ink }]}>
@@ -60,6 +76,9 @@ const styles = StyleSheet.create({
     borderColor: mapColors.lightRing,
   },
   center: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  squaredOuter: { borderRadius: 13 },
+  squaredMiddle: { borderRadius: 12 },
+  squaredInner: { borderRadius: 10 },
   hollow: { borderWidth: 5 },
   backed: { backgroundColor: mapColors.lightRing },
   text: { ...typography.tag, fontSize: 15, lineHeight: 18 },

@@ -38,8 +38,9 @@ const ClusterMarkerView = ({
       onPress={() => onPress(clusterKey)}
     >
       <MarkerDisc
+        squared
         swatch={SWATCH}
-        diameter={count < 100 ? 40 : MARKER_SIZE}
+        diameter={count < 100 ? 36 : MARKER_SIZE}
         text={String(count)}
         dot={color === undefined ? undefined : swatchOf(color).fill}
       />
@@ -47,5 +48,5 @@ const ClusterMarkerView = ({
   );
 };
 
-/** Several sales under one charcoal disc, with a dot in the color of a keyword among them. */
+/** Several sales under one charcoal square, with a dot in the color of a keyword among them. */
 export const ClusterMarker = memo(ClusterMarkerView);
