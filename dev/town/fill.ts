@@ -17,6 +17,15 @@ import { THEMES } from './themes';
 export const EVENT_ID = sampleId('event');
 
 const UKRAINIAN_VILLAGE: Point = { lat: 41.8995, lng: -87.6835 };
+const CANDIDATE_COUNT = 6;
+
+/** Best-candidate sampling. Spaced sales appear as separate markers instead of clusters. */
+const findMostIsolated = (candidates: House[], chosen: House[]): House => {
+  const distances = candidates.map(candidate =>
+    Math.min(...chosen.map(house => metersBetween(house, candidate))),
+  );
+  return candidates[distances.indexOf(Math.max(...distances))];
+};
 
 const chooseHouses = (houses: House[]): House[] => {
   const random = seededRandom(11);
@@ -27,7 +36,13 @@ const chooseHouses = (houses: House[]): House[] => {
     event: [within(420, UKRAINIAN_VILLAGE)],
     sharedHouse: [[random.pick(within(700, HOME))]],
   };
-  return SAMPLE_SALES.map(({ site }) => random.pick(random.pick(choices[site])));
+  const chosen: House[] = [];
+  for (const { site } of SAMPLE_SALES) {
+    const area = random.pick(choices[site]);
+    const candidates = Array.from({ length: CANDIDATE_COUNT }, () => random.pick(area));
+    chosen.push(findMostIsolated(candidates, chosen));
+  }
+  return chosen;
 };
 
 export const fillTown = async (services: Services): Promise<void> => {
