@@ -5,7 +5,7 @@ import type { XY } from './mercator';
 
 const BUSY_ROADS = ['motorway', 'trunk', 'primary', 'secondary'];
 const STEP_UNITS = 40;
-const JAM_UNITS = 620;
+const JAM_UNITS = 560;
 /** Above each of these the traffic is one level slower. */
 const THRESHOLDS = [0.6, 0.75, 0.86];
 
