@@ -1,3 +1,4 @@
+import type { Point } from '@saturhaul/domain';
 import { type AxiosAdapter, AxiosError } from 'axios';
 import { EventEmitter } from 'node:events';
 import type { Device } from '../../src/device/device';
@@ -84,6 +85,9 @@ export const createMemoryDevice = (
       events.emit('foreground', false);
       events.emit('foreground', true);
     },
+    emitFix: (point: Point) =>
+      events.emit('fix', { lat: point.lat, lng: point.lng, accuracyMeters: 5, at: parts.now() }),
+    isWatchingLocation: () => events.listenerCount('fix') > 0,
     openLink: (url: string) => events.emit('link', url),
   };
 };
