@@ -221,11 +221,20 @@ test.describe('an address that cannot be geocoded', () => {
     });
   });
 
-  test('takes typed coordinates', async ({ page, backend }) => {
+  test('takes typed coordinates if the location is imprecise', async ({
+    page,
+    context,
+    backend,
+  }) => {
     const seller = await signInWithCookie(page, backend);
+    await context.grantPermissions(['geolocation']);
+    await context.setGeolocation({ latitude: 41.93, longitude: -87.71, accuracy: 5000 });
 
     await fillNewListing(page, UNKNOWN_ADDRESS);
     await clickButton(page, 'Save');
+    await clickButton(page, 'Use my location');
+    await expect(page.getByRole('status')).toHaveText(/rough area/);
+    await expect(getField(page, 'Latitude')).toBeEmpty();
     await getField(page, 'Latitude').fill('41.94');
     await getField(page, 'Longitude').fill('-87.72');
 

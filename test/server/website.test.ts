@@ -112,6 +112,13 @@ test('both coordinates may be pasted into the latitude field', async () => {
   assert.deepEqual({ lat, lng }, { lat: 41.92, lng: -87.71 });
 });
 
+test('adding a day after an out-of-range date leaves the new date empty', async () => {
+  const form = listingForm({ intent: 'addDay', 'days.0.date': '+275760-09-13' });
+  const { status, body } = await post('/listings/new', form, cookieOf(await backend.signIn()));
+  assert.equal(status, 200);
+  assert.match(body, /name="days\.1\.date" value=""/);
+});
+
 test('an unknown path returns HTML to browsers and JSON to API clients', async () => {
   const page = await guest.get('/unknown', { accept: 'text/html,*/*' });
   assert.equal(page.status, 404);

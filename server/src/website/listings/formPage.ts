@@ -58,6 +58,7 @@ const pinSection = (form: ListingForm, isDraft: boolean): Html => {
         hidden
         data-locate="${words.locating}"
         data-found="${words.located}"
+        data-imprecise="${words.impreciseLocation}"
         data-failed="${words.notLocated}"
       >
         ${words.locate}

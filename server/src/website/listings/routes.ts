@@ -16,7 +16,7 @@ import { listingFormPage } from './formPage';
 import { deleteSalePage, listPage, savedNotice } from './listPage';
 import { readListingForm } from './readForm';
 import { printableSign } from './sign';
-import { emptyForm, formOf, withDaysChanged, type ListingForm } from './values';
+import { emptyForm, formOf, applyDayIntent, type ListingForm } from './values';
 
 const ONE_SALE = { schema: { params: idParamsSchema } };
 const FIELDS = ['title', 'description', 'address', 'days', 'photoUrls', 'eventId'];
@@ -45,7 +45,7 @@ export const listingRoutes: Routes = async (app, { services }) => {
 
     const { intent = 'save' } = form.values;
     if (!intent.startsWith('save')) {
-      return showAgain({ values: withDaysChanged(form.values) });
+      return showAgain({ values: applyDayIntent(form.values) });
     }
     try {
       const sale = await checkListingForm(services, form, before);

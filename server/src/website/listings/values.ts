@@ -1,4 +1,10 @@
-import { addDaysTo, MAX_SALE_DAYS, type OwnSale, type SaleDay } from '@saturhaul/domain';
+import {
+  addDaysTo,
+  dateSchema,
+  MAX_SALE_DAYS,
+  type OwnSale,
+  type SaleDay,
+} from '@saturhaul/domain';
 import { USUAL_HOURS } from '../../imports/form';
 import type { Settings } from '../../settings';
 import type { FormState } from '../ui/fields';
@@ -31,11 +37,11 @@ const withDays = (values: Values, days: SaleDay[]): Values =>
   ]);
 
 /** Does what an Add a day or Remove day button asks. */
-export const withDaysChanged = (values: Values): Values => {
+export const applyDayIntent = (values: Values): Values => {
   const days = daysIn(values).filter((_, index) => values.intent !== `removeDay.${index}`);
   if (values.intent === 'addDay') {
     const { date, ...hours } = days.at(-1) ?? { date: '', ...USUAL_HOURS };
-    days.push({ ...hours, date: Date.parse(date) ? addDaysTo(date, 1) : '' });
+    days.push({ ...hours, date: dateSchema.safeParse(date).success ? addDaysTo(date, 1) : '' });
   }
   return withDays(values, days);
 };

@@ -1,6 +1,9 @@
 /* eslint-env browser */
 // Every form works without this file, which only makes them more comfortable.
 
+// A position derived from an IP address is off by kilometers, and would misplace the sale.
+const MAX_LOCATION_ERROR_METERS = 100;
+
 const each = (selector, work) => document.querySelectorAll(selector).forEach(work);
 
 let hasUnsavedText = false;
@@ -38,6 +41,10 @@ each('[data-locate]', button => {
     located.value = button.dataset.locate;
     navigator.geolocation.getCurrentPosition(
       ({ coords }) => {
+        if (coords.accuracy > MAX_LOCATION_ERROR_METERS) {
+          located.value = button.dataset.imprecise;
+          return;
+        }
         lat.value = coords.latitude.toFixed(6);
         lng.value = coords.longitude.toFixed(6);
         located.value = button.dataset.found;

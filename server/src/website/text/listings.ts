@@ -46,6 +46,7 @@ export const listingForm = {
   locating: 'Finding you…',
   located: 'The pin is at your location.',
   notLocated: 'Your browser gave no location. Type the coordinates instead.',
+  impreciseLocation: 'Your browser knows only your rough area. Type the coordinates instead.',
   lat: 'Latitude',
   lng: 'Longitude',
   unplaced: 'We couldn’t place this address. Check it, set the pin below, or save a draft.',

@@ -48,7 +48,7 @@ export const fields = {
 };
 
 export const landing = {
-  title: 'Every yard sale, one route',
+  title: 'Every yard\u00a0sale, one\u00a0route',
   list: 'List a sale for free',
   accountDeleted: 'Your account and its data are deleted.',
   features: {
