@@ -83,3 +83,22 @@ test('any text can be read, and only a number in it makes a house', () => {
     SEEDED,
   );
 });
+
+test('a unit needs no designator after a street type', () => {
+  assert.deepEqual(
+    parseAddress('2140 N Alder St 2B, Chicago, IL'),
+    parseAddress('2140 N Alder St Apt 2B, Chicago, IL'),
+  );
+});
+
+test('a traditional state abbreviation equals the two-letter code', () => {
+  assert.deepEqual(
+    parseAddress('12 Elm St, Chicago, Ill.'),
+    parseAddress('12 Elm St, Chicago, IL'),
+  );
+});
+
+test('a grid number is a house number', () => {
+  assert.equal(addressKey('N64W23760 Main St, Sussex, WI'), 'n64w23760 main st');
+  assert.equal(addressKey('2S540 Park Blvd, Glen Ellyn, IL'), '2s540 park blvd');
+});

@@ -22,12 +22,15 @@ const UNIT = new RegExp(
     /(?:\b(?:apartment|apt|unit|suite|ste|building|bldg|floor|fl|room|rm|lot|space|spc|trailer|trlr)(?![a-z])[ .#]*|# ?)(?!\d{5})([a-z]?-?\d[\w-]*|[a-z]\b)/,
     /\b(\d+)(?:st|nd|rd|th) (?:floor|fl)\b/,
     /\b(rear|basement|bsmt|upstairs|downstairs)\b/,
+    /(?<=\w\w (?:st|street|ave|avenue|blvd|dr|drive|ln|lane|ct|court|pl|place)\.?,? )(\d{1,3}-?[a-z])\b/,
   ]
     .map(pattern => pattern.source)
     .join('|'),
   'g',
 );
-const HOUSE_NUMBER = /^ ?(\d+(?:-\d+(?![\d/]))?(?:-?[a-z])?(?:[ -]\d\/\d)?)(?= |$)/;
+// The first alternative is a grid number, as in Wisconsin (N64W23760) and Illinois (2S540).
+const HOUSE_NUMBER =
+  /^ ?([nsew]?\d+[nsew]\d+|\d+(?:-\d+(?![\d/]))?(?:-?[a-z])?(?:[ -]\d\/\d)?)(?= |$)/;
 
 const evenOut = (text: string): string =>
   text

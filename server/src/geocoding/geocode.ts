@@ -87,7 +87,7 @@ const postcodeCenter: Source = (_, { postcode }) => {
 };
 
 const townCenters: Source = (_, { town, region }, near) =>
-  findTowns(town, region)
+  [...findTowns(town, region)]
     .sort((a, b) => Number(isNearby(b, near)) - Number(isNearby(a, near)))
     .slice(0, MAX_PLACES)
     .map(area => place('town', `${area.townName}, ${area.region}`, area));

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import Papa from 'papaparse';
 import type { Database } from '../db/tables';
 import { parseHouseNumber } from './address';
-import { findPostcode, regionOf } from './gazetteer';
+import { findPostcode, findRegionCode } from './gazetteer';
 import { groupBy } from './groupBy';
 import { parseStreet } from './street';
 import type { AddressPoint } from './tables';
@@ -44,7 +44,7 @@ const pointsOnStreet = (rows: CsvRow[]): AddressPoint[] => {
   const postcode = /^\d{3,5}/.exec(first.postcode)?.[0].padStart(5, '0') ?? '';
   const area = findPostcode(postcode);
   const city = first.city || area?.townName;
-  const region = regionOf(wordsOf(first.region)) ?? area?.region ?? '';
+  const region = findRegionCode(wordsOf(first.region)) ?? area?.region ?? '';
   const street = parseStreet(wordsOf(first.street));
   const streetLabel = [first.street, city, `${region} ${postcode}`.trim()]
     .filter(Boolean)

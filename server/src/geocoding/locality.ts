@@ -1,4 +1,4 @@
-import { findTowns, regionOf } from './gazetteer';
+import { findTowns, findRegionCode } from './gazetteer';
 import { pastName, pastType } from './street';
 import { directionOf, nameKey, streetTypeOf } from './words';
 
@@ -25,8 +25,10 @@ const startOfEnding = (words: Words, earliest: number, test: (ending: Words) => 
   );
 
 const splitRegion = (words: Words, earliest: number): [rest: Words, region: string] => {
-  const start = startOfEnding(words, earliest, regionOf);
-  return start < 0 ? [words, ''] : [words.slice(0, start), regionOf(words.slice(start)) ?? ''];
+  const start = startOfEnding(words, earliest, findRegionCode);
+  return start < 0
+    ? [words, '']
+    : [words.slice(0, start), findRegionCode(words.slice(start)) ?? ''];
 };
 
 /** Parts "N Alder St Oak Park". Without a state, a town must be known and follow a street type. */

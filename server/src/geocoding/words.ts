@@ -1,5 +1,6 @@
 import { foldText } from '@saturhaul/domain';
 import { AddressParser } from '@sroussey/parse-address';
+import { memoize } from './memoize';
 
 const DIRECTIONS = new Map(
   Object.entries({
@@ -49,14 +50,16 @@ export const wordsOf = (text: string): string[] =>
 
 export const directionOf = (word = ''): string | undefined => DIRECTIONS.get(word);
 
-/** The postal abbreviation, where the word is one like Street or Av. */
-export const streetTypeOf = (word = ''): string | undefined => {
+const lookUpStreetType = memoize((word: string): string | undefined => {
   // The library looks words up in a plain object, and throws on "constructor".
   const parts = word in Object.prototype ? null : postalTable.normalizeAddress({ type: word });
   return parts?.type && parts.short_street_type !== NO_STREET_TYPE
     ? parts.type.toLowerCase()
     : undefined;
-};
+});
+
+/** The postal abbreviation, where the word is one like Street or Av. */
+export const streetTypeOf = (word = ''): string | undefined => lookUpStreetType(word);
 
 /** One spelling for the name of a street or town. E Street and East Street stay two. */
 export const nameKey = (words: readonly string[]): string =>

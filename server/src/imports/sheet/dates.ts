@@ -1,5 +1,6 @@
 import { addDaysTo, DAY_MS, MAX_SALE_DAYS, toIso } from '@saturhaul/domain';
 import * as chrono from 'chrono-node/en';
+import { memoize } from '../../geocoding/memoize';
 import { rowProblems } from './text';
 import type { Token } from './scheduleTokens';
 import { SheetProblem } from './SheetProblem';
@@ -24,7 +25,7 @@ const readWith = (parser: chrono.Chrono, text: string, around: string): string |
 };
 
 /** The month comes first, as in the US. Where the other order fits the form's date better, ask. */
-const readDate = (text: string, around: string): string => {
+const readDate = memoize((text: string, around: string): string => {
   if (/^\d{5}/.test(text)) {
     return addDaysTo(SPREADSHEET_DAY_ZERO, Number(text));
   }
@@ -38,7 +39,7 @@ const readDate = (text: string, around: string): string => {
     throw new SheetProblem(rowProblems.ambiguousDate(text, [date, dayFirst]));
   }
   return date;
-};
+});
 
 /** One more than a sale may have is enough for the row to be refused. */
 const datesAfter = (first: string, last: string): string[] => {

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { MAX_LENGTH, newSaleSchema, SALE_KINDS, type Point, type SaleDay } from '@saturhaul/domain';
 import { z } from 'zod';
 import { parseAddress } from '../../geocoding/address';
@@ -32,6 +33,9 @@ export type SheetSale = z.infer<typeof sheetSaleSchema>;
 export interface SheetRow extends SheetSale {
   problem: string | null;
 }
+
+// Parsing yields to the event loop, so that a large sheet doesn't block other requests.
+const ROWS_PER_YIELD = 100;
 
 type Cells = SheetRecord['cells'];
 
@@ -141,7 +145,12 @@ export const readSheet = async (
   { town, ...day }: SheetDefaults,
 ): Promise<SheetRow[]> => {
   const { region } = parseAddress(town);
-  return parseRecords(await readTable(file), region).map(record =>
-    readRow(record, buildAddress(record.cells, town, region), day),
-  );
+  const rows: SheetRow[] = [];
+  for (const record of parseRecords(await readTable(file), region)) {
+    rows.push(readRow(record, buildAddress(record.cells, town, region), day));
+    if (rows.length % ROWS_PER_YIELD === 0) {
+      await setImmediate();
+    }
+  }
+  return rows;
 };

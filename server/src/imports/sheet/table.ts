@@ -17,7 +17,7 @@ export interface Table {
 export const LINES_ABOVE_HEADER = 30;
 
 const STREET_ADDRESS =
-  /^\d[\d/½-]*[a-z]?(?:,| -)? (?:\d\/\d )?(?:\d+(?:st|nd|rd|th)\b|(?![ap]m\b)\p{L})/iu;
+  /^(?:[nsew]?\d+[nsew])?\d[\d/½-]*[a-z]?(?:,| -)? (?:\d\/\d )?(?:\d+(?:st|nd|rd|th)\b|(?![ap]m\b)\p{L})/iu;
 // A Markdown code fence, table rule or horizontal rule.
 const MARKUP_CELL = /^(```\w*|[-=_:]{3,})$/;
 

@@ -1,0 +1,17 @@
+const MAX_ENTRIES = 10_000;
+
+/** Caches a pure function. The arguments come from users, so the cache is cleared when full. */
+export const memoize = <Args extends string[], Result>(
+  compute: (...args: Args) => Result,
+): ((...args: Args) => Result) => {
+  const cache = new Map<string, { result: Result }>();
+  return (...args) => {
+    const key = JSON.stringify(args);
+    const entry = cache.get(key) ?? { result: compute(...args) };
+    if (cache.size >= MAX_ENTRIES) {
+      cache.clear();
+    }
+    cache.set(key, entry);
+    return entry.result;
+  };
+};
