@@ -1,11 +1,7 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import {
-  getVisibleClusters,
-  indexSales,
-  MAX_MARKERS,
-} from '../../src/screens/Finder/map/cluster.utils';
+import { getVisibleClusters, indexSales, MAX_MARKERS } from '../../src/libs/utils/cluster.utils';
 
 const CENTER = { lat: 41.9, lng: -87.7 };
 const RUN_OPTIONS = { seed: 20270612, numRuns: 100 };

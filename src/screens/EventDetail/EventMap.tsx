@@ -11,8 +11,8 @@ import { useDevice } from '../../device/DeviceContext';
 import type { MapCamera } from '../../device/map';
 import { mapColors, swatchOf } from '../../libs/theme';
 import { regionAround, regionShowing } from '../../libs/utils/region.utils';
-import { getVisibleClusters, indexSales } from '../Finder/map/cluster.utils';
-import { ClusterMarker } from '../Finder/map/ClusterMarker';
+import { getVisibleClusters, indexSales } from '../../libs/utils/cluster.utils';
+import { ClusterMarker } from '../../components/map/ClusterMarker';
 
 interface Props {
   event: EventPage;

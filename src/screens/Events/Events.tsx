@@ -11,7 +11,7 @@ import { backend } from '../../services/backend.service';
 import { useGetNearbyEventsQuery } from '../../services/events.service';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsPremium } from '../../store/session/session.slice';
-import { NoOrigin } from '../Finder/NoOrigin';
+import { NoOrigin } from '../../components/states/NoOrigin';
 import { EventList } from './EventList';
 
 export const Events = (): ReactElement => {

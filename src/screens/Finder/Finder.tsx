@@ -11,7 +11,7 @@ import type { TabProps } from '../../types/navigation.types';
 import { FilterBar } from './filters/FilterBar';
 import { FinderMap } from './map/FinderMap';
 import { useSelection } from './map/useSelection';
-import { NoOrigin } from './NoOrigin';
+import { NoOrigin } from '../../components/states/NoOrigin';
 import { SaleList } from './SaleList';
 import { useSaleSearch } from './useSaleSearch';
 

@@ -7,7 +7,7 @@ import { Sheet } from '../../../components/Sheet/Sheet';
 import { useAppSelector } from '../../../store/hooks';
 import { searchAround, searchAt, searchNearMe } from '../../../store/search/filters.thunks';
 import { selectIsPremium } from '../../../store/session/session.slice';
-import { PlaceForm } from './PlaceForm';
+import { PlaceForm } from '../../../components/PlaceForm';
 import { useFilterChoice } from './useFilterChoice';
 
 interface Props {

@@ -7,8 +7,8 @@ import { useStableCallback } from '../../../libs/hooks/useStableCallback';
 import { useAppSelector } from '../../../store/hooks';
 import { selectKeywordOf } from '../../../store/search/markerColor.selectors';
 import { selectBrowsedStops, selectMappedSales } from '../../../store/search/results.selectors';
-import { getVisibleClusters, indexSales } from './cluster.utils';
-import { ClusterMarker } from './ClusterMarker';
+import { getVisibleClusters, indexSales } from '../../../libs/utils/cluster.utils';
+import { ClusterMarker } from '../../../components/map/ClusterMarker';
 
 interface Props {
   region: MapRegion;

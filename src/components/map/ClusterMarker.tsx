@@ -1,9 +1,9 @@
 import type { KeywordColor, Point } from '@saturhaul/domain';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MARKER_SIZE, MarkerDisc } from '../../../components/map/MarkerDisc';
-import { useDevice } from '../../../device/DeviceContext';
-import { mapColors, swatchOf } from '../../../libs/theme';
+import { MARKER_SIZE, MarkerDisc } from './MarkerDisc';
+import { useDevice } from '../../device/DeviceContext';
+import { mapColors, swatchOf } from '../../libs/theme';
 
 interface Props extends Point, Partial<KeywordColor> {
   clusterKey: string;

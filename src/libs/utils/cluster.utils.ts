@@ -1,6 +1,6 @@
 import type { Point, Sale } from '@saturhaul/domain';
 import Supercluster from 'supercluster';
-import type { MapRegion } from '../../../device/map';
+import type { MapRegion } from '../../device/map';
 
 export const MAX_MARKERS = 150;
 

@@ -1,13 +1,13 @@
 import { geocodeQuerySchema, MAX_LENGTH, type Place } from '@saturhaul/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PillButton } from '../../../components/PillButton';
-import { Row } from '../../../components/Row';
-import { TextField } from '../../../components/TextField';
-import { useAttempt } from '../../../libs/hooks/useAttempt';
-import { useLazyGeocodeQuery } from '../../../services/sales.service';
-import { useAppSelector } from '../../../store/hooks';
-import { selectOrigin } from '../../../store/location/location.slice';
+import { PillButton } from './PillButton';
+import { Row } from './Row';
+import { TextField } from './TextField';
+import { useAttempt } from '../libs/hooks/useAttempt';
+import { useLazyGeocodeQuery } from '../services/sales.service';
+import { useAppSelector } from '../store/hooks';
+import { selectOrigin } from '../store/location/location.slice';
 
 interface Props {
   label: string;

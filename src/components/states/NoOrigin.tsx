@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { PillButton } from '../../components/PillButton';
-import { LoadingState } from '../../components/states/LoadingState';
+import { AppText } from '../AppText';
+import { PillButton } from '../PillButton';
+import { LoadingState } from './LoadingState';
 import { space } from '../../libs/theme';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { postalPlaceChosen } from '../../store/location/location.slice';
 import { searchNearMe } from '../../store/search/filters.thunks';
-import { PlaceForm } from './filters/PlaceForm';
+import { PlaceForm } from '../PlaceForm';
 
 /** Stands in for the map until there is somewhere to center it. */
 export const NoOrigin = (): ReactElement => {
