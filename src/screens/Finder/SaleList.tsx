@@ -1,5 +1,5 @@
 import { dayOn, metersBetween, type Point, type Sale } from '@saturhaul/domain';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItem, StyleSheet, View } from 'react-native';
 import { AdCard } from '../../components/AdCard';
@@ -52,6 +52,12 @@ export const SaleList = ({ search }: { search: SearchProgress }): ReactElement =
   const refresh = useAttempt();
   const [order, setOrder] = useState<Order>('distance');
   const sales = useMemo(() => sortSales(found, order, center, date), [found, order, center, date]);
+  const listRef = useRef<FlatList<Sale>>(null);
+
+  const changeOrder = (nextOrder: Order): void => {
+    setOrder(nextOrder);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  };
 
   const emptyStates = {
     loading: <LoadingState caption={t('finding.searching')} />,
@@ -83,16 +89,17 @@ export const SaleList = ({ search }: { search: SearchProgress }): ReactElement =
             key={key}
             label={t(`finding.sort.${key}`)}
             selected={key === order}
-            onPress={() => setOrder(key)}
+            onPress={() => changeOrder(key)}
           />
         ))}
       </View>
       <SearchRemark search={search} style={styles.remark} />
       <FlatList
-        key={order}
+        ref={listRef}
         data={sales}
         renderItem={renderSale}
-        windowSize={7}
+        initialNumToRender={7}
+        windowSize={5}
         refreshing={refresh.busy}
         onRefresh={() => refresh.attempt(search.retry)}
         keyboardDismissMode="on-drag"
