@@ -99,5 +99,3 @@ export const createMemoryServer = (now: () => number) => {
 
   return { adapter, accounts, sales };
 };
-
-export type MemoryServer = ReturnType<typeof createMemoryServer>;

@@ -9,7 +9,6 @@ export const MAX_SEGMENT_MS = DAY_MS;
 const epochMs = z.int().nonnegative();
 
 const trackPointSchema = pointSchema.extend({ at: epochMs });
-export type TrackPoint = z.infer<typeof trackPointSchema>;
 
 /** One uninterrupted recording by one device. A date's `Hunt` aggregates its segments. */
 export const huntSegmentSchema = z
