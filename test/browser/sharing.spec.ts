@@ -11,7 +11,8 @@ test('a full route prints on one page with numbers, addresses and hours, and no 
   openPhone,
 }) => {
   const account = await backend.signIn();
-  const overrides = Array(MAX_ROUTE_STOPS).fill({});
+  const title = 'Huge multi-family moving sale with tools, bikes, kitchenware and vintage quilts';
+  const overrides = Array(MAX_ROUTE_STOPS).fill({ title });
   overrides[1] = { title: '<b>Toys</b> & more', days: [saleDay(TODAY, '09:30', '14:00')] };
   const sales = await postSalesInLine(await backend.signIn(), overrides);
   await putRoute(account, sales);

@@ -25,6 +25,7 @@ const STYLE = new Html(`
   .dense td { padding-top: 1.5pt; padding-bottom: 1.5pt; font-size: 10pt; line-height: 11.5pt; }
   th.number, th.done { width: 32pt; }
   th.hours { width: 128pt; }
+  .dense th.hours { width: 108pt; }
   tbody td.number { font-size: 14pt; font-weight: bold; }
   .checkbox { width: 12pt; height: 12pt; margin-left: 5pt; border: 1pt solid; border-radius: 3pt; text-align: center; }
 `);
