@@ -11,14 +11,13 @@ import { refreshEntitlement } from '../../src/store/premium/entitlement.thunks';
 import { selectIsPremium, signedIn } from '../../src/store/session/session.slice';
 import { createMemoryDevice } from '../memory/device';
 import { startLocalStore } from '../store/localStore';
-import { START, startBackend } from '../support';
+import { startBackend } from '../support';
 
-let backend: Awaited<ReturnType<typeof startBackend>>;
 const localStore = await startLocalStore({
-  now: () => backend?.clock.now() ?? START,
+  now: () => backend.clock.now(),
   backendUrl: () => backend.url,
 });
-backend = await startBackend({ settings: localStore.settings });
+const backend = await startBackend({ settings: localStore.settings });
 after(() => Promise.all([backend.close(), localStore.close()]));
 
 /** Starts the app's Redux store for a new signed-in account, with the purchase sheet open. */

@@ -14,12 +14,11 @@ import { createMemoryDevice } from '../memory/device';
 import { startLocalStore } from '../store/localStore';
 import { START, startBackend } from '../support';
 
-let backend: Awaited<ReturnType<typeof startBackend>>;
 const localStore = await startLocalStore({
-  now: () => backend?.clock.now() ?? START,
+  now: () => backend.clock.now(),
   backendUrl: () => backend.url,
 });
-backend = await startBackend({ settings: localStore.settings });
+const backend = await startBackend({ settings: localStore.settings });
 after(() => Promise.all([backend.close(), localStore.close()]));
 
 const step = <Value>(kind: string, weight: number, ...values: Value[]) => ({
