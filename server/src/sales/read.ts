@@ -93,20 +93,6 @@ export const loadSales = async (
   return new Map(viewSales(services, viewer, stored).map(sale => [sale.id, sale]));
 };
 
-/** Those of the ids whose sale was deleted. */
-export const findRemovedSaleIds = async (
-  { db }: Services,
-  ids: readonly string[],
-): Promise<string[]> => {
-  const removed = await db
-    .selectFrom('sales')
-    .select('id')
-    .where('id', '=', anyOf(ids))
-    .where('removedAt', 'is not', null)
-    .execute();
-  return removed.map(({ id }) => id);
-};
-
 /** A sale that is hidden from the caller answers like one that never was. */
 const missingSale = (stored: StoredSale | undefined): ApiError =>
   stored?.removedAt && isReleased(stored, stored.removedAt.getTime())
