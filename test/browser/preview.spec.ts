@@ -24,7 +24,6 @@ const readPrintedUrl = async (stdout: Readable) => {
 
 const test = base.extend<{}, { previewUrl: string }>({
   previewUrl: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires destructuring here.
     async ({}, provide) => {
       const database = await createTestDatabase();
       const photoDir = await mkdtemp(join(tmpdir(), 'saturhaul-preview-'));
