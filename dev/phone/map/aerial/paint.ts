@@ -4,7 +4,7 @@ import type { XY } from '../../../streets/mercator';
 import { PALETTES } from '../palettes';
 import { createBrush, fillAreas, strokeRoads, type Brush } from './canvas';
 import type { Box, Scenery, Tree } from './scenery';
-import { CROWNS, GRAIN, PARK_TEXTURE, TILE_PIXELS, TOWN_TEXTURE, TREE_COLORS } from './textures';
+import { CROWNS, GRAIN, PARK_TEXTURE, TILE_PIXELS, TOWN_TEXTURE } from './textures';
 
 const LAWN = '#586343';
 const PARK = '#55703A';
@@ -38,7 +38,7 @@ const mottle = (brush: Brush, { z, x, y }: TileId): void => {
   brush.restore();
 };
 
-const paintBox = (brush: Brush, box: Box, detailed: boolean): void => {
+const paintBox = (brush: Brush, box: Box): void => {
   const { kind, at, width, depth, color } = box;
   const { x, y, dx, dy } = at;
   const rect = (fill: string, along: number, back: number, wide: number, deep: number): void => {
@@ -48,14 +48,12 @@ const paintBox = (brush: Brush, box: Box, detailed: boolean): void => {
   const shadow = SHADOW_LENGTHS[kind];
   brush.save();
   brush.transform(dx, dy, -dy, dx, x, y);
-  if (detailed) {
-    rect(SHADOW, shadow * (dx + dy), shadow * (dx - dy), width, depth);
-  }
+  rect(SHADOW, shadow * (dx + dy), shadow * (dx - dy), width, depth);
   rect(color, 0, 0, width, depth);
-  if (detailed && kind === 'pitched') {
+  if (kind === 'pitched') {
     rect('#00000038', (Math.sign(dx + dy) * width) / 4, 0, width / 2, depth);
     rect('#2B2623', width / 5, (depth % 1) * 4 - 2, 0.8, 0.8);
-  } else if (detailed && kind === 'flat') {
+  } else if (kind === 'flat') {
     rect('#00000018', 0, 0, width - 1.2, depth - 1.2);
     rect('#00000060', ((x % 1) - 0.5) * width * 0.6, ((depth % 1) - 0.5) * depth * 0.7, 1.6, 1.6);
     rect('#FFFFFF70', ((y % 1) - 0.5) * width * 0.6, ((x % 1) - 0.5) * depth * 0.7, 1.2, 2);
@@ -66,25 +64,30 @@ const paintBox = (brush: Brush, box: Box, detailed: boolean): void => {
   brush.restore();
 };
 
-const paintTree = (brush: Brush, { at, radius, shade }: Tree, detailed: boolean): void => {
-  if (detailed) {
-    const side = radius * 3;
-    brush.drawImage(CROWNS[shade], at.x - side / 2, at.y - side / 2, side, side);
-  } else {
-    const side = radius * 1.8;
-    brush.fillStyle = TREE_COLORS[shade];
-    brush.fillRect(at.x - side / 2, at.y - side / 2, side, side);
-  }
+const paintTree = (brush: Brush, { at, radius, shade }: Tree): void => {
+  const side = radius * 3;
+  brush.drawImage(CROWNS[shade], at.x - side / 2, at.y - side / 2, side, side);
 };
 
-/** `features` and `scenery` are those of the street tile that is, or holds, this tile. */
-export const paintTile = (tile: TileId, features: Feature[], scenery?: Scenery): ImageBitmap => {
+/** Drops the features whose bounding box is outside the square at `origin`, plus OVERHANG. */
+const cullFeatures = (features: Feature[], origin: XY, side: number): Feature[] =>
+  features.filter(({ parts }) => {
+    const points = parts.flat();
+    const overlapsOnAxis = (axis: keyof XY): boolean =>
+      points.some(point => point[axis] > origin[axis] - OVERHANG) &&
+      points.some(point => point[axis] < origin[axis] + side + OVERHANG);
+    return overlapsOnAxis('x') && overlapsOnAxis('y');
+  });
+
+/** `allFeatures` and `scenery` are those of the street tile that is, or holds, this tile. */
+export const paintTile = (tile: TileId, allFeatures: Feature[], scenery?: Scenery): ImageBitmap => {
   const brush = createBrush(TILE_PIXELS);
   const across = 2 ** Math.max(0, tile.z - DATA_ZOOM);
   const side = EXTENT / across;
   const left = (tile.x % across) * side;
   const top = (tile.y % across) * side;
   const scale = TILE_PIXELS / side;
+  const features = cullFeatures(allFeatures, { x: left, y: top }, side);
 
   let green: Brush['fillStyle'] = PARK;
   if (scenery) {
@@ -112,13 +115,12 @@ export const paintTile = (tile: TileId, features: Feature[], scenery?: Scenery):
   );
   strokeRoads(brush, features, roadColor, width => width * thinning * (scenery ? 1 : 0.5));
 
-  const detailed = tile.z > DATA_ZOOM + 1;
   const shows = ({ at: { x, y } }: { at: XY }): boolean =>
     Math.max(Math.abs(x - left - side / 2), Math.abs(y - top - side / 2)) < side / 2 + OVERHANG;
   scenery?.boxes
     .filter(box => shows(box) && Math.min(box.width, box.depth) * scale > 0.8)
-    .forEach(box => paintBox(brush, box, detailed));
-  scenery?.trees.filter(shows).forEach(tree => paintTree(brush, tree, detailed));
+    .forEach(box => paintBox(brush, box));
+  scenery?.trees.filter(shows).forEach(tree => paintTree(brush, tree));
 
   brush.resetTransform();
   brush.drawImage(GRAIN, 0, 0);

@@ -7,6 +7,9 @@ interface Land {
   scenery?: Scenery;
 }
 
+/** Below this zoom a roof is under two pixels wide, so a much cheaper texture replaces the scenery. */
+const MIN_SCENERY_ZOOM = 15;
+
 const lands = new Map<string, Promise<Land>>();
 
 const fetchLand = async (url: string): Promise<Land> => ({
@@ -20,8 +23,7 @@ const paint = async (tile: TileId): Promise<ImageBitmap> => {
   const loading = lands.get(url) ?? fetchLand(url);
   lands.set(url, loading);
   const land = await loading;
-  // From farther out a roof is less than a pixel, and a texture does as well.
-  if (tile.z > DATA_ZOOM) {
+  if (tile.z >= MIN_SCENERY_ZOOM) {
     land.scenery ??= planScenery(land.features, x * y);
     return paintTile(tile, land.features, land.scenery);
   }
