@@ -20,9 +20,9 @@ const UKRAINIAN_VILLAGE: Point = { lat: 41.8995, lng: -87.6835 };
 const CANDIDATE_COUNT = 6;
 
 /** Best-candidate sampling. Spaced sales appear as separate markers instead of clusters. */
-const findMostIsolated = (candidates: House[], chosen: House[]): House => {
+const findMostIsolated = (candidates: House[], occupied: Point[]): House => {
   const distances = candidates.map(candidate =>
-    Math.min(...chosen.map(house => metersBetween(house, candidate))),
+    Math.min(...occupied.map(point => metersBetween(point, candidate))),
   );
   return candidates[distances.indexOf(Math.max(...distances))];
 };
@@ -40,7 +40,7 @@ const chooseHouses = (houses: House[]): House[] => {
   for (const { site } of SAMPLE_SALES) {
     const area = random.pick(choices[site]);
     const candidates = Array.from({ length: CANDIDATE_COUNT }, () => random.pick(area));
-    chosen.push(findMostIsolated(candidates, chosen));
+    chosen.push(findMostIsolated(candidates, [HOME, ...chosen]));
   }
   return chosen;
 };
