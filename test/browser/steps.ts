@@ -1,4 +1,4 @@
-import { expect, type Phone, type World } from './support';
+import type { Phone, World } from './support';
 
 const exactly = (name: string | RegExp) => ({ name, exact: true });
 

@@ -195,6 +195,16 @@ describe('limits', () => {
     await assert.rejects(parseRows(workbook), /over 5 MB of text/);
   });
 
+  test('a worksheet that the workbook lists 90 times is read once', async () => {
+    // 90 copies of the description would exceed the 5 MB text limit.
+    const entries = unzipSync(await createWorkbook(createRowsXml(2), 'x'.repeat(30_000)));
+    const xml = strFromU8(entries['xl/workbook.xml']).replace(/<sheet\b[^>]*>/, sheetXml =>
+      Array.from({ length: 90 }, (_, index) => sheetXml.replace('name="', `$&${index}`)).join(''),
+    );
+    const rows = await parseRows(zipSync({ ...entries, 'xl/workbook.xml': strToU8(xml) }));
+    assert.equal(rows.filter(row => row.address === ADDRESS).length, 1);
+  });
+
   test('an overlong line is rejected by its number', () =>
     assert.rejects(parseRows(`Address\n${'x'.repeat(50_001)}`), /Line 2 has over 50,000/));
 });
