@@ -153,7 +153,13 @@ export const styleFor = ({ base, traffic }: MapLayers): StyleSpecification => {
     },
     layers: [
       { id: 'land', type: 'background', paint: { 'background-color': palette.land } },
-      { id: 'aerial', type: 'raster', source: 'aerial', layout: visibleIf(base === 'satellite') },
+      {
+        id: 'aerial',
+        type: 'raster',
+        source: 'aerial',
+        layout: visibleIf(base === 'satellite'),
+        paint: { 'raster-fade-duration': 0 },
+      },
       {
         id: 'lake',
         type: 'fill',
