@@ -207,3 +207,17 @@ test('sales, the route and notes are readable after an offline restart', async (
     'Ask about the lamp',
   );
 });
+
+test('distances follow the position while the Route tab is open', async ({
+  backend,
+  openPhone,
+}) => {
+  const account = await backend.signIn();
+  await createRoute(backend, account, buildSalesAt(16));
+  const phone = await openRouteTab(openPhone, { account });
+  await expect(getStopRow(phone, 'Sale 16')).toContainText('2.0 mi');
+
+  await phone.moveTo(getPointAt(12));
+
+  await expect(getStopRow(phone, 'Sale 16')).toContainText('0.5 mi');
+});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { TextTabs } from '../../components/TextTabs';
+import { usePositionWatch } from '../../libs/hooks/usePositionWatch';
 import { formatDay } from '../../libs/utils/format.utils';
 import { useAppSelector } from '../../store/hooks';
 import { selectRouteDates } from '../../store/plan';
@@ -19,6 +20,7 @@ export const Route = ({ navigation, route }: TabProps<'Route'>): ReactElement =>
     dates.find(date => date === browsedDate) ??
     dates[0] ??
     today;
+  usePositionWatch();
 
   return (
     <Screen isTab title={t('route.title')}>

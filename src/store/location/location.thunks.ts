@@ -11,6 +11,7 @@ import {
 
 const SAME_ZONE_METERS = 10_000;
 const ZONE_TIMEOUT_MS = 2_000;
+const MIN_MOVE_METERS = 80;
 
 /** Adds the point's time zone, or gives null if the server doesn't answer soon. */
 export const lookUpZone =
@@ -20,6 +21,16 @@ export const lookUpZone =
       .get<{ timeZone?: string }>('/time-zone', { params: { lat, lng }, timeout: ZONE_TIMEOUT_MS })
       .catch(() => null);
     return answer?.data.timeZone ? { lat, lng, timeZone: answer.data.timeZone } : null;
+  };
+
+/** Stores `fix` if it is MIN_MOVE_METERS from the stored position, so GPS jitter renders nothing. */
+export const updatePosition =
+  (fix: Point): AppThunk =>
+  (dispatch, getState) => {
+    const { position, status } = getState().location;
+    if (status !== 'found' || !position || metersBetween(position, fix) >= MIN_MOVE_METERS) {
+      dispatch(positionSeen(fix));
+    }
   };
 
 /** Takes a fresh position and resolves to the best origin there is. */
