@@ -75,8 +75,8 @@ export const SalePage = ({ sale, routeDate, offline }: Props): ReactElement => {
             )}
             <SaleLocation sale={sale} />
             <StreetView saleId={sale.id} />
-            <OwnMarks sale={sale} />
             <SaleFeedback sale={sale} />
+            <OwnMarks sale={sale} />
             <AdCard />
           </View>
         </ScrollView>
