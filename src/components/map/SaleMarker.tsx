@@ -1,4 +1,9 @@
-import { MARKER_COLOR_NAMES, ROUNDING_GRID_METERS, type Sale } from '@saturhaul/domain';
+import {
+  MARKER_COLOR_NAMES,
+  MAX_ROUTE_STOPS,
+  ROUNDING_GRID_METERS,
+  type Sale,
+} from '@saturhaul/domain';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
@@ -34,12 +39,22 @@ const DRAWN_FIELDS = [
   'approximate',
 ] as const;
 
+const BASE_Z_INDEX = 10;
+const SELECTED_Z_INDEX = BASE_Z_INDEX + MAX_ROUTE_STOPS + 1;
+
+/** Where markers overlap, the selected one is on top, followed by the earliest unvisited stop. */
+const getZIndex = ({ stopNumber, visited, selected }: Omit<Props, 'sale'>): number => {
+  if (selected) {
+    return SELECTED_Z_INDEX;
+  }
+  return stopNumber && !visited ? SELECTED_Z_INDEX - stopNumber : BASE_Z_INDEX;
+};
+
 const SaleMarkerView = ({ sale, stopNumber, visited, selected, onPress }: Props): ReactElement => {
   const { t } = useTranslation();
   const { Marker, Circle } = useDevice().map;
   const color = useAppSelector(state => selectMarkerColor(state, sale));
   const hollow = sale.source === 'detected';
-  const prominence = selected ? 2 : Number(stopNumber !== undefined);
 
   const saleLabel = t('common.marker.sale', {
     title: sale.title,
@@ -66,7 +81,7 @@ const SaleMarkerView = ({ sale, stopNumber, visited, selected, onPress }: Props)
         point={sale}
         size={MARKER_SIZE}
         label={visited ? t('common.marker.visited', { stop: label }) : label}
-        zIndex={10 + prominence}
+        zIndex={getZIndex({ stopNumber, visited, selected })}
         onPress={onPress && (() => onPress(sale.id))}
       >
         <MarkerDisc
