@@ -66,6 +66,8 @@ test('Settings has the default style with the lock, and Automatic follows the sy
 }) => {
   const phone = await openPhone({ account: await backend.signIn(), colorScheme: 'dark' });
   await expectLayers(phone, 'night');
+  // react-native-web's useColorScheme misses a change between a component's render and its effect.
+  await phone.settle();
   await phone.page.emulateMedia({ colorScheme: 'light' });
   await expectLayers(phone, 'day');
 
