@@ -7,6 +7,7 @@ export * from './rules/keywords';
 export * from './rules/layers';
 export * from './rules/limits';
 export * from './rules/markerColor';
+export * from './rules/memoize';
 export * from './rules/photos';
 export * from './rules/schedule';
 export * from './rules/time';

@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { lightFormat } from 'date-fns/lightFormat';
+import { memoize } from './memoize';
 
 // Instants are epoch milliseconds, dates are `yyyy-MM-dd`, and clock times are `HH:mm`.
 
@@ -19,20 +20,10 @@ export const clockTimeIn = (timeZone: string, instant: number): string =>
   lightFormat(new TZDate(instant, timeZone), 'HH:mm');
 
 // Zone arithmetic is slow, above all on Hermes, and sales share a few dates and hours.
-const knownInstants = new Map<string, number>();
-const MAX_KNOWN_INSTANTS = 5000;
+const MAX_CACHED_INSTANTS = 5000;
 
-export const instantIn = (timeZone: string, date: string, clockTime: string): number => {
-  const key = `${date} ${clockTime} ${timeZone}`;
-  let instant = knownInstants.get(key);
-  if (instant === undefined) {
-    const [year, month, day] = date.split('-').map(Number);
-    const [hour, minute] = clockTime.split(':').map(Number);
-    instant = new TZDate(year, month - 1, day, hour, minute, timeZone).getTime();
-    if (knownInstants.size === MAX_KNOWN_INSTANTS) {
-      knownInstants.clear();
-    }
-    knownInstants.set(key, instant);
-  }
-  return instant;
-};
+export const instantIn = memoize((timeZone: string, date: string, clockTime: string): number => {
+  const [year, month, day] = date.split('-').map(Number);
+  const [hour, minute] = clockTime.split(':').map(Number);
+  return new TZDate(year, month - 1, day, hour, minute, timeZone).getTime();
+}, MAX_CACHED_INSTANTS);

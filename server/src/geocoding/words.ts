@@ -1,6 +1,5 @@
-import { foldText } from '@saturhaul/domain';
+import { memoize, foldText } from '@saturhaul/domain';
 import { AddressParser } from '@sroussey/parse-address';
-import { memoize } from './memoize';
 
 const DIRECTIONS = new Map(
   Object.entries({

@@ -1,6 +1,5 @@
-import { addDaysTo, DAY_MS, MAX_SALE_DAYS, toIso } from '@saturhaul/domain';
+import { memoize, addDaysTo, DAY_MS, MAX_SALE_DAYS, toIso } from '@saturhaul/domain';
 import * as chrono from 'chrono-node/en';
-import { memoize } from '../../geocoding/memoize';
 import { rowProblems } from './text';
 import type { Token } from './scheduleTokens';
 import { SheetProblem } from './SheetProblem';
